@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { LIMITS } from './limits.js';
+
+// PostgreSQL cannot store NUL, and half a surrogate pair does not survive UTF-8.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Trimmed text of at most `max` characters. `label` names the field in its messages. */
+export const text = (label, max) =>
+  z
+    .string(`${label} must be text.`)
+    .trim()
+    .max(max, `${label} can have at most ${max.toLocaleString('en')} characters.`)
+    .refine((value) => !UNSTORABLE.test(value), `${label} has a character that cannot be saved.`);
+
+export const requiredText = (label, max) => text(label, max).min(1, `${label} is required.`);
+
+export const name = (label) => requiredText(label, LIMITS.nameChars);
+
+export const longText = (label) => text(label, LIMITS.longTextChars);
+
+export const id = z.string().regex(/^[\w-]{1,90}$/, 'That is not an id.');
+
+export const calendarDate = z.iso
+  .date('Enter a real date, as YYYY-MM-DD.')
+  .refine((date) => date >= '2000' && date < '2200', 'Enter a year from 2000 to 2199.');
+
+const degrees = (label, limit) => {
+  const message = `${label} must be a number from -${limit} to ${limit}.`;
+  return z.number(message).min(-limit, message).max(limit, message);
+};
+
+export const latitude = degrees('Latitude', 90);
+
+export const longitude = degrees('Longitude', 180);
+
+export const phone = text('The phone number', 40).regex(
+  /^$|^(?=(?:\D*\d){3})[\d\s+()./-]+$/,
+  'A phone number has digits, and may have spaces and + ( ) . / -',
+);
+
+/** The address that `POST /media` answered with. */
+export const photoUrl = z
+  .string()
+  .regex(/^\/api\/v1\/media\/[\w-]{1,90}$/, 'Upload the photo first, then use its address.');

@@ -1,0 +1,3 @@
+export const geoRefusals = {
+  no_route: [422, 'No drivable route between these points'],
+};
