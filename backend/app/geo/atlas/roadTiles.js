@@ -1,0 +1,1 @@
+export const roadTile = (engine, tile) => engine.tile({ tile });

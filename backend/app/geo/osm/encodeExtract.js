@@ -1,0 +1,108 @@
+import { deflateSync } from 'node:zlib';
+import Pbf from 'pbf';
+
+// The field numbers are those of https://wiki.openstreetmap.org/wiki/PBF_Format
+const ENTITIES_PER_BLOCK = 8000;
+const MEMBER_TYPES = ['node', 'way', 'relation'];
+
+const deltas = (values) => values.map((value, index) => value - (values[index - 1] ?? 0));
+
+function message(write) {
+  const pbf = new Pbf();
+  write(pbf);
+  return pbf.finish();
+}
+
+function fileBlock(type, content) {
+  const blob = message((pbf) => {
+    pbf.writeVarintField(2, content.length);
+    pbf.writeBytesField(3, deflateSync(content, { level: 1 }));
+  });
+  const header = message((pbf) => {
+    pbf.writeStringField(1, type);
+    pbf.writeVarintField(3, blob.length);
+  });
+  const length = Buffer.alloc(4);
+  length.writeUInt32BE(header.length);
+  return Buffer.concat([length, header, blob]);
+}
+
+function headerBlock(nodes) {
+  const extreme = (pick, key) => nodes.reduce((best, node) => pick(best, node[key]), nodes[0][key]);
+  const edges = [
+    extreme(Math.min, 'lon'),
+    extreme(Math.max, 'lon'),
+    extreme(Math.max, 'lat'),
+    extreme(Math.min, 'lat'),
+  ];
+  const box = message((pbf) =>
+    edges.forEach((edge, index) => pbf.writeSVarintField(index + 1, Math.round(edge * 1e9))),
+  );
+  const header = message((pbf) => {
+    pbf.writeBytesField(1, box);
+    pbf.writeStringField(4, 'OsmSchema-V0.6');
+    pbf.writeStringField(4, 'DenseNodes');
+  });
+  return fileBlock('OSMHeader', header);
+}
+
+function writeNodes(group, nodes, stringId) {
+  const dense = message((pbf) => {
+    pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
+    pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => Math.round(lat * 1e7))));
+    pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => Math.round(lon * 1e7))));
+    const tagIds = ({ tags = {} }) => [...Object.entries(tags).flat().map(stringId), 0];
+    pbf.writePackedVarint(10, nodes.flatMap(tagIds));
+  });
+  group.writeBytesField(2, dense);
+}
+
+const entityWriter = (field, writeParts) => (group, entities, stringId) => {
+  for (const { id, tags = {}, ...parts } of entities) {
+    group.writeMessage(field, (_, pbf) => {
+      pbf.writeVarintField(1, id);
+      pbf.writePackedVarint(2, Object.keys(tags).map(stringId));
+      pbf.writePackedVarint(3, Object.values(tags).map(stringId));
+      writeParts(pbf, parts, stringId);
+    });
+  }
+};
+
+const writeWays = entityWriter(3, (pbf, { refs }) => pbf.writePackedSVarint(8, deltas(refs)));
+
+const writeRelations = entityWriter(4, (pbf, { members }, stringId) => {
+  const roles = members.map(({ role }) => stringId(role));
+  const types = members.map(({ type }) => MEMBER_TYPES.indexOf(type));
+  pbf.writePackedVarint(8, roles);
+  pbf.writePackedSVarint(9, deltas(members.map(({ ref }) => ref)));
+  pbf.writePackedVarint(10, types);
+});
+
+function* dataBlocks(entities, writeGroup) {
+  for (let start = 0; start < entities.length; start += ENTITIES_PER_BLOCK) {
+    // String 0 ends a node's tags, so no real string may have it.
+    const strings = new Map([[null, 0]]);
+    const stringId = (text) => strings.get(text) ?? strings.set(text, strings.size).size - 1;
+    const group = message((pbf) =>
+      writeGroup(pbf, entities.slice(start, start + ENTITIES_PER_BLOCK), stringId),
+    );
+    const table = message((pbf) =>
+      strings.forEach((_, text) => pbf.writeStringField(1, text ?? '')),
+    );
+    const block = message((pbf) => {
+      pbf.writeBytesField(1, table);
+      pbf.writeBytesField(2, group);
+    });
+    yield fileBlock('OSMData', block);
+  }
+}
+
+/** The bytes of an .osm.pbf that holds these entities, in the order given. */
+export function encodeExtract({ nodes, ways, relations = [] }) {
+  return Buffer.concat([
+    headerBlock(nodes),
+    ...dataBlocks(nodes, writeNodes),
+    ...dataBlocks(ways, writeWays),
+    ...dataBlocks(relations, writeRelations),
+  ]);
+}

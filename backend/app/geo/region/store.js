@@ -1,0 +1,71 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { RegionError } from './RegionError.js';
+
+const BUILD_PREFIX = 'build-';
+
+const storeOf = (dataDir) => path.resolve(dataDir, 'regions');
+const manifestOf = (dataDir) => path.join(storeOf(dataDir), 'current.json');
+
+/** `{name, bounds, center, builtAt, folder}` of the region in use, or null. */
+export function readManifest(dataDir) {
+  const file = manifestOf(dataDir);
+  if (!existsSync(file)) return null;
+  const manifest = JSON.parse(readFileSync(file, 'utf8'));
+  return { ...manifest, folder: path.join(storeOf(dataDir), manifest.folder) };
+}
+
+/**
+ * Lets `build(folder)` fill a new folder, then makes that the region in use with one rename, so
+ * that the old region works until the new one is whole. `build` answers with the manifest's fields.
+ */
+export async function replaceRegion(dataDir, build) {
+  const store = storeOf(dataDir);
+  await mkdir(store, { recursive: true });
+  const lock = lockStore(store);
+  try {
+    await removeUnusedBuilds(dataDir);
+    const folder = await mkdtemp(path.join(store, BUILD_PREFIX));
+    const fields = await build(folder);
+    const manifest = { ...fields, builtAt: new Date().toISOString() };
+    const pending = path.join(folder, 'manifest.json');
+    await writeFile(pending, JSON.stringify({ ...manifest, folder: path.basename(folder) }));
+    await flushToDisk(folder);
+    await rename(pending, manifestOf(dataDir));
+    return manifest;
+  } finally {
+    await removeUnusedBuilds(dataDir);
+    lock.close();
+  }
+}
+
+// An SQLite lock ends with its process, however that dies, so there is no stale lock to clear.
+function lockStore(store) {
+  const lock = new Database(path.join(store, 'import.lock'), { timeout: 0 });
+  try {
+    return lock.exec('BEGIN EXCLUSIVE');
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new RegionError('Another import into this data folder is still running.');
+  }
+}
+
+async function removeUnusedBuilds(dataDir) {
+  const inUse = readManifest(dataDir)?.folder;
+  for (const name of await readdir(storeOf(dataDir))) {
+    const folder = path.join(storeOf(dataDir), name);
+    if (name.startsWith(BUILD_PREFIX) && folder !== inUse) {
+      await rm(folder, { recursive: true, force: true });
+    }
+  }
+}
+
+async function flushToDisk(folder) {
+  for (const name of await readdir(folder, { recursive: true })) {
+    const file = await open(path.join(folder, name));
+    await file.sync().finally(() => file.close());
+  }
+}

@@ -1,0 +1,67 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { RegionError } from '../region/RegionError.js';
+import { loadValhalla } from './engine.js';
+import { engineConfig } from './engineConfig.js';
+
+const STEP = 'Building the road graph';
+
+/** The builder reports no share of its work, so these lines of its log stand for one. */
+const MILESTONES = [
+  ['Parsing ways', 0.1],
+  ['Parsing relations', 0.25],
+  ['Parsing nodes', 0.3],
+  ['Creating graph edges', 0.45],
+  ['Building', 0.55],
+  ['Enhancing local graph', 0.7],
+  ['HierarchyBuilder', 0.8],
+  ['Creating shortcuts', 0.85],
+  ['Validating', 0.95],
+];
+
+function toolPath(name) {
+  const home = path.dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
+  return path.join(home, process.platform, process.arch, name);
+}
+
+async function runTool(name, args, { scratch, signal }, onLine = () => {}) {
+  const tool = spawn(toolPath(name), args, { cwd: scratch });
+  const stop = () => tool.kill();
+  signal?.addEventListener('abort', stop);
+  let lastLine = '';
+  for (const input of [tool.stdout, tool.stderr]) {
+    createInterface({ input }).on('line', (line) => onLine((lastLine = line)));
+  }
+  const [status, killedBy] = await once(tool, 'close');
+  signal?.removeEventListener('abort', stop);
+  signal?.throwIfAborted();
+  if (status !== 0) {
+    const hint = killedBy === 'SIGKILL' ? 'It probably ran out of memory.' : lastLine;
+    throw new RegionError(`${name} failed (${killedBy ?? `status ${status}`}). ${hint}`);
+  }
+}
+
+export async function buildGraph(job) {
+  const { extract, folder, scratch, onProgress } = job;
+  await loadValhalla();
+  const config = engineConfig(folder);
+  config.logging = { type: 'std_out', color: false };
+  // Country borders tell the builder the driving side and each country's access rules.
+  config.mjolnir.admin = path.join(scratch, 'admins.sqlite');
+  const configFile = path.join(scratch, 'valhalla.json');
+  await writeFile(configFile, JSON.stringify(config));
+  const args = ['-c', configFile, path.resolve(extract)];
+
+  let reached = 0;
+  onProgress(STEP, reached);
+  await runTool('valhalla_build_admins', args, job);
+  await runTool('valhalla_build_tiles', args, job, (line) => {
+    const [, share = 0] = MILESTONES.find(([words]) => line.includes(words)) ?? [];
+    if (share > reached) onProgress(STEP, (reached = share));
+  });
+  onProgress(STEP, 1);
+}

@@ -1,0 +1,46 @@
+import pLimit from 'p-limit';
+import { Refusal } from '#domain/refusal.js';
+import { engineConfig } from './engineConfig.js';
+
+// Calls run on libuv's four threads, which file reads and password hashes need too. Tiles wait in
+// a queue of their own, so that panning a map never holds up a route.
+const routing = pLimit(2);
+const drawing = pLimit(1);
+const MOST_WAITING_TILES = 500;
+
+/** Valhalla's answers that concern the points asked for, as opposed to a fault. */
+export const NO_ROAD_NEAR = 171;
+export const NO_PATH = [154, 170, 442];
+
+/** Loads the native addon, or says what it needs. */
+export async function loadValhalla() {
+  try {
+    return await import('@valhallajs/valhallajs');
+  } catch (cause) {
+    throw new Refusal('engine_missing', { reason: cause.message });
+  }
+}
+
+export function openEngine(folder, log) {
+  let actor;
+
+  async function call(action, request) {
+    actor ??= loadValhalla().then(({ Actor }) => new Actor(engineConfig(folder)));
+    try {
+      return await (await actor)[action](request);
+    } catch (error) {
+      if (error.code === NO_ROAD_NEAR || NO_PATH.includes(error.code)) throw error;
+      log.error({ err: error, action }, 'The routing engine failed');
+      throw new Refusal('engine_fault');
+    }
+  }
+
+  return {
+    route: (request) => routing(call, 'route', request),
+    locate: (request) => routing(call, 'locate', request),
+    async tile(request) {
+      if (drawing.pendingCount >= MOST_WAITING_TILES) throw new Refusal('map_busy');
+      return drawing(call, 'tile', request);
+    },
+  };
+}
