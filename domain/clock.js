@@ -1,0 +1,23 @@
+export const MINUTES_A_DAY = 24 * 60;
+
+const TYPED_TIME = /^(\d{1,2}?)\s*(?:[:.,h]?\s*(\d{2})|h)?\s*(?:([ap])\.?\s*m?\.?)?$/;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** `HH:mm` for minutes since midnight. Tomorrow's minutes wrap round. */
+export function clockTime(minutes) {
+  const ofDay = ((minutes % MINUTES_A_DAY) + MINUTES_A_DAY) % MINUTES_A_DAY;
+  return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
+}
+
+export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** `HH:mm` for a time typed as 9:30, 0930, 9.30, 9h30, 9 or 9:30 pm; null for anything else. */
+export function parseClockTime(typed) {
+  const match = TYPED_TIME.exec(typed.trim().toLowerCase());
+  if (!match) return null;
+  const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]];
+  if (minute > 59 || (half ? hour < 1 || hour > 12 : hour > 23)) return null;
+  const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  return clockTime(hourOfDay * 60 + minute);
+}

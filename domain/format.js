@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+const METRES_IN = { km: 1000, mi: 1609.344 };
+
+/** "11.5 km" or "7.1 mi". Always one decimal, so that a day's stages visibly add up. */
+export function formatDistance(metres, units = 'km') {
+  const figure = (metres / METRES_IN[units]).toFixed(1);
+  return `${figure.replace(/\B(?=(\d{3})+\.)/g, ',')} ${units}`;
+}
+
+/** "45 min" or "2 h 05 min". */
+export function formatDuration(seconds) {
+  const minutes = seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0;
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')} min`;
+}
+
+/** "+15.8 km, +16 min": how a route compares with the one before it. */
+export function formatDifference(route, previous, units) {
+  const sign = (change) => (change < 0 ? '−' : '+');
+  const metres = route.distanceM - previous.distanceM;
+  const seconds = Math.round((route.durationS - previous.durationS) / 60) * 60;
+  const distance = sign(metres) + formatDistance(Math.abs(metres), units);
+  return `${distance}, ${sign(seconds)}${formatDuration(Math.abs(seconds))}`;
+}
+
+/** "Saturday 27 March", or any other date-fns pattern. */
+export const formatDay = (date, pattern = 'EEEE d MMMM') => format(parseISO(date), pattern);
+
+/** "27 – 29 Mar 2027", "30 Mar – 2 Apr 2027" or "30 Dec 2027 – 2 Jan 2028". */
+export function formatDateRange(startDate, endDate) {
+  const end = formatDay(endDate, 'd MMM yyyy');
+  if (startDate === endDate) return end;
+  const share = (length) => startDate.slice(0, length) === endDate.slice(0, length);
+  const pattern = share(7) ? 'd' : share(4) ? 'd MMM' : 'd MMM yyyy';
+  return `${formatDay(startDate, pattern)} – ${end}`;
+}
+
+/** "1 stop" or "3 stops". */
+export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;

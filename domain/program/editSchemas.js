@@ -1,0 +1,128 @@
+import * as z from 'zod';
+import { parseClockTime } from '../clock.js';
+import * as field from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { webLink } from '../links.js';
+import { Refusal } from '../refusal.js';
+import { ROAD_OPTIONS } from './roadOptions.js';
+import { DETAIL_FIELDS, STOP_TYPES } from './stopTypes.js';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+/** Forms send an empty field as blank text, and it is stored as null. */
+const optional = (schema) =>
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' && !value.trim() ? null : value),
+      schema.nullable(),
+    )
+    .optional();
+
+/** Text in any spelling that `parse` understands, stored in its one clean spelling. */
+const spelled = (label, max, parse, message) =>
+  field
+    .text(label, max)
+    .refine((typed) => parse(typed) !== null, message)
+    .overwrite((typed) => parse(typed) ?? typed);
+
+const time = (label) => spelled(label, 20, parseClockTime, 'Enter a time such as 9:30 or 2:15 pm.');
+
+function wholeNumber(label, min, max) {
+  const message = `${label} must be a whole number from ${min} to ${max}.`;
+  const fromText = (value) => (typeof value === 'string' ? Number(value) : value);
+  return z.preprocess(fromText, z.int(message).min(min, message).max(max, message));
+}
+
+const SCHEMA_OF_KIND = {
+  text: ({ label }) => field.text(label, LIMITS.nameChars),
+  longText: ({ label }) => field.longText(label),
+  time: ({ label }) => time(label),
+  phone: () => field.phone,
+  link: ({ label }) => spelled(label, 2000, webLink, 'Enter a web address such as www.hotel.ad.'),
+  count: ({ label }) => wholeNumber(label, 1, LIMITS.daysPerRally),
+  choice: ({ choices }) => z.enum(Object.keys(choices)),
+};
+
+// No underscore: it joins two of these into a stage's id.
+const madeId = z.string().regex(/^[A-Za-z0-9-]{1,40}$/, 'An id is 1 to 40 letters, digits or "-".');
+
+/** What an editor enters for a stop. The app's form and the server both parse with it. */
+export const stopFields = z.object({
+  type: z.enum(Object.keys(STOP_TYPES)),
+  name: field.name('The name'),
+  lat: field.latitude,
+  lon: field.longitude,
+  plannedTime: optional(time('The time')),
+  note: optional(field.longText('The note')),
+  stayMin: optional(wholeNumber('The stay, in minutes,', 0, 1440)),
+  details: z
+    .strictObject(mapValues(DETAIL_FIELDS, (entry) => optional(SCHEMA_OF_KIND[entry.kind](entry))))
+    .optional(),
+  linkedStopId: madeId.nullish(),
+});
+
+export const dayTitle = field.text('The title', LIMITS.nameChars);
+
+const limited = (item, max, code) => z.array(item).max(max, new Refusal(code).message);
+
+const newStop = stopFields.extend({ id: madeId });
+
+export const stopList = limited(
+  newStop.partial({ id: true }),
+  LIMITS.stopsPerDay,
+  'too_many_stops',
+);
+
+export const waypointList = limited(
+  z.object({
+    lat: field.latitude,
+    lon: field.longitude,
+    name: field.text('The name', LIMITS.nameChars).nullish(),
+  }),
+  LIMITS.waypointsPerStage,
+  'too_many_waypoints',
+);
+
+const roadOptions = z.object(mapValues(ROAD_OPTIONS, () => z.boolean()));
+
+const named = (type, shape) => z.object({ type: z.literal(type), ...shape });
+const [dayId, stopId, confirmed] = [field.id, field.id, z.boolean().optional()];
+const afterStopId = field.id.nullish();
+
+const dayLevelEdits = [
+  named('addStop', { dayId, afterStopId, stop: newStop }),
+  named('changeStop', { dayId, stopId, changes: stopFields.partial() }),
+  named('moveStop', {
+    dayId,
+    stopId,
+    toDayId: dayId.optional(),
+    afterStopId,
+    dropWaypoints: confirmed,
+  }),
+  named('deleteStop', { dayId, stopId, dropWaypoints: confirmed }),
+  named('shapeStage', {
+    dayId,
+    stageId: field.id,
+    waypoints: waypointList.optional(),
+    roadOptions: roadOptions.nullish(),
+  }),
+  named('setDayTitle', { dayId, title: dayTitle }),
+];
+
+// Room to undo the deletion of a hotel that every morning and evening of a rally links to.
+const BATCH_STEPS = 3 * LIMITS.daysPerRally;
+
+export const editSchema = z.discriminatedUnion('type', [
+  ...dayLevelEdits,
+  named('batch', { edits: z.array(z.discriminatedUnion('type', dayLevelEdits)).max(BATCH_STEPS) }),
+  named('setRoadOptions', { roadOptions }),
+  named('changeDates', {
+    startDate: field.calendarDate,
+    endDate: field.calendarDate,
+    idPrefix: madeId,
+    dropDays: confirmed,
+  }),
+  named('insertDay', { id: madeId, afterDayId: dayId.nullable() }),
+  named('removeDay', { dayId, dropDays: confirmed }),
+]);
