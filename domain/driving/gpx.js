@@ -1,0 +1,95 @@
+import { XMLBuilder } from 'fast-xml-parser';
+import { decodeLine, distanceBetween } from '../geometry.js';
+
+const GARMIN_SYMBOLS = {
+  start: 'Flag, Green',
+  stop: 'Flag, Blue',
+  hotel: 'Lodging',
+  meal: 'Restaurant',
+  poi: 'Scenic Area',
+  finish: 'Flag, Red',
+};
+
+const SAME_SPOT_M = 25;
+
+// XML 1.0 has no way to write these, not even escaped.
+const NOT_XML = /[^\t\n\r\u0020-\ufffd\u{10000}-\u{10ffff}]/gu;
+
+const builder = new XMLBuilder({
+  ignoreAttributes: false,
+  attributeNamePrefix: '@',
+  format: true,
+  suppressEmptyNode: true,
+  tagValueProcessor: (_, value) => value.replace(NOT_XML, ''),
+});
+
+const position = ({ lat, lon }) => ({ '@lat': lat.toFixed(6), '@lon': lon.toFixed(6) });
+
+const stopPoint = (stop) => ({
+  ...position(stop),
+  name: stop.name,
+  desc: stop.note || undefined,
+  sym: GARMIN_SYMBOLS[stop.type],
+});
+
+// A Garmin announces a via point and insists on reaching it. A shaping point only bends the route.
+const viaPoint = (stop) => ({ ...stopPoint(stop), extensions: { 'trp:ViaPoint': '' } });
+
+const shapingPoint = (waypoint, index) => ({
+  ...position(waypoint),
+  name: waypoint.name || `Waypoint ${index + 1}`,
+  extensions: { 'trp:ShapingPoint': '' },
+});
+
+const route = ({ name, stops, stages }) => ({
+  name,
+  rtept: stops.flatMap((stop, index) => [
+    viaPoint(stop),
+    ...(stages[index]?.waypoints.map(shapingPoint) ?? []),
+  ]),
+});
+
+/** Stages that meet share a segment. A gap between two stays a gap, and is not drawn as a road. */
+function track({ name, stages }) {
+  const segments = [];
+  for (const line of stages.map((stage) => decodeLine(stage.geometry))) {
+    const end = segments.at(-1)?.at(-1);
+    const meets = end && distanceBetween(end, line[0]) <= SAME_SPOT_M;
+    segments.push(meets ? segments.pop().concat(line) : line);
+  }
+  return { name, trkseg: segments.map((line) => ({ trkpt: line.map(position) })) };
+}
+
+/**
+ * A GPX 1.1 document with every stop, and one `format` ("track" or "route") for each drive.
+ * A drive is `{name, stops, stages}`: a day, or a part of one. The document holds no times, from
+ * which a device would work out speeds.
+ */
+export function writeGpx({ name, drives, format }) {
+  const driven = drives.filter((drive) => drive.stages.length > 0);
+  return builder.build({
+    '?xml': { '@version': '1.0', '@encoding': 'UTF-8' },
+    gpx: {
+      '@version': '1.1',
+      '@creator': 'Rally Roadbook',
+      '@xmlns': 'http://www.topografix.com/GPX/1/1',
+      '@xmlns:trp': 'http://www.garmin.com/xmlschemas/TripExtensions/v1',
+      metadata: {
+        name,
+        copyright: {
+          '@author': 'OpenStreetMap contributors',
+          license: 'https://www.openstreetmap.org/copyright',
+        },
+      },
+      wpt: drives.flatMap((drive) => drive.stops.map(stopPoint)),
+      ...(format === 'route' ? { rte: driven.map(route) } : { trk: driven.map(track) }),
+    },
+  });
+}
+
+/** A name that every file system takes, and that still reads as `name`. */
+export function gpxFileName(name, format) {
+  const words = name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const stem = Array.from(words.join('-')).slice(0, 60).join('').replace(/-$/, '');
+  return `${stem || 'rally'}-${format}.gpx`;
+}

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { XMLParser } from 'fast-xml-parser';
+import { gpxFileName, writeGpx } from '../driving/gpx.js';
+import { day, stage, stop } from './support/drive.js';
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  parseTagValue: false,
+  isArray: (tag) => ['wpt', 'rte', 'rtept', 'trk', 'trkseg', 'trkpt'].includes(tag),
+});
+
+const written = (format, drives = [day]) =>
+  parser.parse(writeGpx({ name: 'Tour', drives, format })).gpx;
+
+test('a route has via points for stops and shaping points for waypoints, in driving order', () => {
+  assert.deepEqual(
+    written('route').rte[0].rtept.map(({ name, extensions }) => [name, ...Object.keys(extensions)]),
+    [
+      ['Ordino', 'trp:ViaPoint'],
+      ["Coll d'Ordino", 'trp:ShapingPoint'],
+      ['Waypoint 2', 'trp:ShapingPoint'],
+      ['Café & Bar <Süd>', 'trp:ViaPoint'],
+      ['1984', 'trp:ViaPoint'],
+    ],
+  );
+});
+
+test('stages that meet are one track segment, and a gap between two is not bridged', () => {
+  const segmentsOf = (drive) =>
+    written('track', [drive]).trk[0].trkseg.map(({ trkpt }) => trkpt.length);
+  assert.deepEqual(segmentsOf(day), [5]);
+  assert.deepEqual(segmentsOf({ ...day, stages: [day.stages[0], stage([42.61, 42.7])] }), [3, 2]);
+});
+
+test('a rest day gives its stop and no track', () => {
+  const gpx = written('track', [day, { name: 'Day 2', stops: [day.stops[2]], stages: [] }]);
+  assert.deepEqual([gpx.wpt.length, gpx.trk.length], [4, 1]);
+});
+
+test('names and notes stay text, without the characters that XML cannot hold', () => {
+  const odd = { ...day, stops: [stop('poi', 'A\u000b]]>&amp;B', 42.5), ...day.stops.slice(1)] };
+  const [first, second] = written('track', [odd]).wpt;
+  assert.equal(first.name, 'A]]>&amp;B');
+  assert.equal(second.desc, 'Table 4\n🍷');
+});
+
+test('no time or speed is exported', () => {
+  for (const format of ['track', 'route']) {
+    assert.doesNotMatch(writeGpx({ name: 'Tour', drives: [day], format }), /time|speed/i);
+  }
+});
+
+test('a file name keeps the words of the name and nothing that a path could misread', () => {
+  assert.equal(gpxFileName('../Café & Bar <Süd>: day 1', 'track'), 'Café-Bar-Süd-day-1-track.gpx');
+  assert.equal(gpxFileName('🚗', 'route'), 'rally-route.gpx');
+  assert.ok(Buffer.byteLength(gpxFileName('𠀀'.repeat(120), 'route')) <= 255);
+});
