@@ -1,0 +1,118 @@
+import polyline from '@mapbox/polyline';
+import fc from 'fast-check';
+import { addDays } from '../../dates.js';
+import { blankDays } from '../../program/dayEdits.js';
+import { applyEdit } from '../../program/edit.js';
+import { editSchema } from '../../program/editSchemas.js';
+import { DEFAULT_ROAD_OPTIONS } from '../../program/roadOptions.js';
+import { routingInputs, withRoutes } from '../../program/stageRoutes.js';
+import { STOP_TYPES } from '../../program/stopTypes.js';
+
+export const EDITOR = { id: 'u1', name: 'Ana' };
+
+/** A point `km` kilometres east along one parallel, and `north` kilometres off it. */
+export const at = (km, north = 0) => ({ lat: 42.5 + north / 111, lon: 1.5 + km / 82 });
+
+export const stop = (id, km, fields) => ({ id, type: 'stop', name: id, ...at(km), ...fields });
+
+export const edit = (program, change) => applyEdit(program, editSchema.parse(change), EDITOR);
+
+/** A draft from 27 March 2027 with one list of stops a day. The days' ids are d-0, d-1 and so on. */
+export function draftOf(...stopsByDay) {
+  const startDate = '2027-03-27';
+  const endDate = addDays(startDate, stopsByDay.length - 1);
+  const days = blankDays({ startDate, endDate, idPrefix: 'd' });
+  const empty = { rallyId: 'r', version: 0, roadOptions: DEFAULT_ROAD_OPTIONS, days };
+  return stopsByDay
+    .flatMap((stops, day) =>
+      stops.map((one) => ({ type: 'addStop', dayId: `d-${day}`, stop: one })),
+    )
+    .reduce(edit, empty);
+}
+
+export const lineThrough = (points) => polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
+
+export function routesFor(day, roadOptions, durationS = 1800) {
+  return new Map(
+    day.stages
+      .map((stage) => routingInputs(day, stage, roadOptions))
+      .map(({ key, points }) => [
+        key,
+        { geometry: lineThrough(points), distanceM: 9000, durationS },
+      ]),
+  );
+}
+
+/** The draft with a line through the points of each stale stage. The rules never look at roads. */
+export function routed(program, durationS) {
+  const { roadOptions } = program;
+  const days = program.days.map((day) =>
+    withRoutes(
+      day,
+      roadOptions,
+      routesFor(day, roadOptions, durationS),
+      '2027-01-01T00:00:00.000Z',
+    ),
+  );
+  return { ...program, days };
+}
+
+export const shaped = (program, stageId, waypoints, dayId = 'd-0') =>
+  edit(program, { type: 'shapeStage', dayId, stageId, waypoints });
+
+export const namesOf = (day) => day.stops.map(({ name }) => name).join();
+
+export const refusedWith = (code) => (error) => error.code === code;
+
+/** Numbers from which `editFrom` picks an edit that fits whatever the program has become. */
+export const editSeeds = fc.array(fc.array(fc.nat(999), { minLength: 5, maxLength: 5 }), {
+  minLength: 15,
+  maxLength: 50,
+});
+
+export function editFrom(program, [kind, a, b, c, d], id) {
+  const pick = (list, number) => list[number % list.length];
+  const [day, otherDay] = [pick(program.days, a), pick(program.days, c)];
+  const [dayId, one, stage] = [day.id, pick(day.stops, b), pick(day.stages, b)];
+  const anchor = (stops) => pick([null, ...stops.map((other) => other.id)], d);
+  const add = { type: 'addStop', dayId, afterStopId: anchor(day.stops) };
+  const fresh = stop(id, c / 10, { type: pick(Object.keys(STOP_TYPES), d) });
+  const hotel = otherDay.stops.find((other) => !other.linkedStopId);
+  const stopId = one?.id;
+  const startDate = addDays(program.days[0].date, (b % 3) - 1);
+  const choices = [
+    { ...add, stop: fresh },
+    { ...add, stop: fresh },
+    { ...add, stop: fresh },
+    hotel && { ...add, stop: { ...fresh, linkedStopId: hotel.id } },
+    one && { type: 'changeStop', dayId, stopId, changes: at(c / 10, d / 100) },
+    one && { type: 'changeStop', dayId, stopId, changes: { note: `note ${c % 2}` } },
+    one && { type: 'deleteStop', dayId, stopId, dropWaypoints: true },
+    one && {
+      type: 'moveStop',
+      dayId,
+      stopId,
+      toDayId: otherDay.id,
+      afterStopId: anchor(otherDay.stops.filter((other) => other !== one)),
+      dropWaypoints: true,
+    },
+    ...[1, 2].map(
+      () =>
+        stage && {
+          type: 'shapeStage',
+          dayId,
+          stageId: stage.id,
+          waypoints: Array.from({ length: c % 4 }, (_, n) => at(d / 10 + n, 1)),
+        },
+    ),
+    { type: 'setRoadOptions', roadOptions: { ...DEFAULT_ROAD_OPTIONS, avoidTolls: d % 2 === 0 } },
+    d < 300 && {
+      type: 'changeDates',
+      startDate,
+      endDate: addDays(startDate, 1 + (c % 2)),
+      idPrefix: id,
+      dropDays: true,
+    },
+  ];
+  return pick(choices.filter(Boolean), kind);
+}
