@@ -1,6 +1,8 @@
 const ON_EVERY_GROUND = {
   accent: '#ffec80',
+  accentSoft: '#f6edbe',
   onAccent: '#17305e',
+  switchOn: '#238457',
   onHeader: '#ffffff',
   onHeaderSoft: '#dbe5fa',
   glass: 'rgba(12, 26, 58, 0.55)',

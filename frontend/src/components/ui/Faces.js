@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/index.js';
+import { Avatar } from './Avatar.js';
+
+const MOST_FACES = 4;
+
+/** Overlapping avatars of `people`, and how many more of `total` there are. */
+export function Faces({ people, total = people.length, size = 36 }) {
+  const styles = useStyles();
+  const shown = people.slice(0, total > MOST_FACES ? MOST_FACES - 1 : MOST_FACES);
+  return (
+    <View role="img" aria-label={total === 1 ? '1 person' : `${total} people`} style={styles.row}>
+      {shown.map(({ userId, displayName, photoUrl }) => (
+        <Avatar
+          key={userId}
+          name={displayName}
+          photoUrl={photoUrl}
+          size={size}
+          style={styles.face}
+        />
+      ))}
+      {total > shown.length && (
+        <Avatar initials={`+${total - shown.length}`} size={size} style={styles.face} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', paddingLeft: 7 },
+  face: { marginLeft: -7, borderWidth: 2, borderColor: colors.card },
+}));

@@ -1,0 +1,43 @@
+import { Suspense } from 'react';
+import { KeyboardAvoidingView, Modal } from 'react-native';
+import { confirmDiscard } from '../../stores/dialogStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { lazyComponent } from '../lazyComponent.js';
+import { Overlays } from './Overlays.js';
+
+const SheetPanel = lazyComponent(() => import('./SheetPanel.js'), 'SheetPanel');
+
+/**
+ * A form over the page. While `dirty` it asks before closing. `footer` stays in view below the
+ * scrolling children, and `tall` keeps the height steady for content that grows, such as a search.
+ */
+export function Sheet({ open = true, onClose, dirty = false, ...panel }) {
+  const styles = useStyles();
+  if (!open) return null;
+
+  const askToClose = async () => {
+    if (!dirty || (await confirmDiscard())) onClose();
+  };
+
+  // The Modal holds the keyboard focus, and answers Escape and Android's back button.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={askToClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Suspense>
+          <SheetPanel {...panel} canSwipeAway={!dirty} onClose={askToClose} />
+        </Suspense>
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,7 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../theme/index.js';
+
+export function Spinner({ color = 'primary', size = 'small', label = 'Working' }) {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={label} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,9 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** How much of the screen's foot the floating tab bar or the home bar covers. */
+export function useBottomClearance() {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) ?? bottom;
+}

@@ -1,0 +1,13 @@
+/** A request that failed: `offline` if the server was not reached, otherwise its refusal. */
+export class ApiError extends Error {
+  constructor({ status = 0, code = 'offline', message = 'Needs connection', details } = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.details = details;
+    this.offline = code === 'offline';
+    /** The same request may well succeed later. */
+    this.passing = this.offline || status === 429 || status >= 500;
+  }
+}

@@ -1,0 +1,64 @@
+import { create, isCancel } from 'axios';
+import * as z from 'zod';
+import { ApiError } from './apiError.js';
+import { createListeners } from './listeners.js';
+import { reportReach } from './network.js';
+import { SERVER_URL } from './serverUrl';
+import { currentToken } from './token.js';
+
+export const API_URL = `${SERVER_URL}/api/v1`;
+
+const client = create({ baseURL: API_URL, timeout: 15_000 });
+const refusalSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  details: z.any().optional(),
+});
+const tokenRefused = createListeners();
+
+export const onTokenRefused = tokenRefused.add;
+
+const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+
+function toApiError({ response }) {
+  const refusal = refusalSchema.safeParse(response?.data);
+  if (refusal.success) return new ApiError({ status: response.status, ...refusal.data });
+  if (response?.status === 413) {
+    return new ApiError({ status: 413, code: 'too_large', message: 'That is too large to send.' });
+  }
+  // No answer, or one from a proxy or a hotel's sign-in page, which must not sign anyone out.
+  return new ApiError();
+}
+
+async function send({ headers, ...request }) {
+  const token = currentToken();
+  let response;
+  try {
+    response = await client.request({ ...request, headers: { ...bearer(token), ...headers } });
+  } catch (cause) {
+    if (isCancel(cause)) throw new ApiError({ code: 'cancelled', message: 'Cancelled' });
+    const error = toApiError(cause);
+    reportReach(!error.offline);
+    if (error.status === 401 && token && token === currentToken()) tokenRefused.call();
+    throw error;
+  }
+  reportReach(true);
+  // A late answer must not refill the stores that signing out has just emptied.
+  if (token !== currentToken()) throw new ApiError({ code: 'cancelled', message: 'Signed out' });
+  return response.data;
+}
+
+/** Each call answers with the body or throws an ApiError. `options` are axios's. */
+export const api = {
+  get: (url, options) => send({ method: 'get', url, ...options }),
+  delete: (url, options) => send({ method: 'delete', url, ...options }),
+  post: (url, data = {}, options) => send({ method: 'post', url, data, ...options }),
+  put: (url, data, options) => send({ method: 'put', url, data, ...options }),
+  patch: (url, data, options) => send({ method: 'patch', url, data, ...options }),
+};
+
+/** An image source for a `photoUrl`. The token travels in a header, never in the address. */
+export const photoSource = (url, { thumbnail }) => ({
+  uri: `${SERVER_URL}${url}${thumbnail ? '?size=thumb' : ''}`,
+  headers: bearer(currentToken()),
+});

@@ -1,0 +1,2 @@
+/** A phone's bundle holds every module already. */
+export const importLater = (importModule) => importModule();

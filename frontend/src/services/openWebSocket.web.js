@@ -1,0 +1,2 @@
+// A browser cannot set a header on the handshake, so the token goes as a subprotocol.
+export const openWebSocket = (url, token) => new WebSocket(url, ['bearer', token]);

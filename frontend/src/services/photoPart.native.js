@@ -1,0 +1,1 @@
+export const photoPart = async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' });

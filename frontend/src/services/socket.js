@@ -1,0 +1,117 @@
+import { AppState } from 'react-native';
+import * as z from 'zod';
+import { API_URL } from './http.js';
+import { createListeners } from './listeners.js';
+import { reportReach, watchNetwork } from './network.js';
+import { openWebSocket } from './openWebSocket';
+import { currentToken } from './token.js';
+
+const SOCKET_URL = `${API_URL.replace(/^http/, 'ws')}/ws`;
+const PING_AFTER_MS = 25_000;
+const ANSWER_WITHIN_MS = 10_000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+const frameSchema = z.looseObject({ type: z.string() });
+const frames = createListeners();
+const connects = createListeners();
+const drops = createListeners();
+
+let socket = null;
+let open = false;
+let failures = 0;
+// The one next step: a ping, giving up on an answer, or another try.
+let timer;
+
+function schedule(step, ms) {
+  clearTimeout(timer);
+  timer = setTimeout(step, ms);
+}
+
+function hangUp() {
+  clearTimeout(timer);
+  if (!socket) return;
+  Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+  socket = null;
+  open = false;
+}
+
+function retryLater() {
+  hangUp();
+  // The jitter keeps a whole rally from coming back in the same instant after a restart.
+  const longest = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+  schedule(connect, (longest * (1 + Math.random())) / 2);
+  drops.call();
+}
+
+// A connection that dies in a tunnel never says so.
+function ping() {
+  sendFrame({ type: 'ping' });
+  schedule(retryLater, ANSWER_WITHIN_MS);
+}
+
+function heardFromServer() {
+  reportReach(true);
+  schedule(ping, PING_AFTER_MS);
+}
+
+function connect() {
+  hangUp();
+  socket = openWebSocket(SOCKET_URL, currentToken());
+  schedule(retryLater, ANSWER_WITHIN_MS);
+  socket.onclose = retryLater;
+  socket.onopen = () => {
+    open = true;
+    failures = 0;
+    heardFromServer();
+    connects.call();
+  };
+  socket.onmessage = ({ data }) => {
+    heardFromServer();
+    frames.call(frameSchema.parse(JSON.parse(data)));
+  };
+}
+
+function checkNow() {
+  if (open) ping();
+  else if (!socket) connect();
+}
+
+/** Keeps the socket connected until the returned function is called. */
+export function startSocket() {
+  failures = 0;
+  connect();
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && checkNow());
+  const stopWatching = watchNetwork((connected) => {
+    if (connected) return checkNow();
+    reportReach(false);
+    return retryLater();
+  });
+  return () => {
+    appState.remove();
+    stopWatching();
+    hangUp();
+  };
+}
+
+/** Whether the frame went out. Nothing is queued here. */
+export function sendFrame(frame) {
+  if (open) socket.send(JSON.stringify(frame));
+  return open;
+}
+
+// Each of these returns the function that ends the subscription.
+
+export const onFrame = (type, listener) =>
+  frames.add((frame) => frame.type === type && listener(frame));
+
+/** On every connection, the first too: frames sent before it were missed. */
+export const onConnect = connects.add;
+
+export const onDrop = drops.add;
+
+/** Whenever fetched data may be outdated: on a frame of these types, and with none on connecting. */
+export function onChange(types, listener) {
+  const stops = [onConnect(listener), ...types.map((type) => onFrame(type, listener))];
+  return () => stops.forEach((stop) => stop());
+}

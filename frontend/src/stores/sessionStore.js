@@ -1,0 +1,74 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+import { eraseCache, openCache, readCache, reopenCache, writeCache } from '../database/cache.js';
+import { api, onTokenRefused } from '../services/http.js';
+import { forgetOpenedLink } from '../services/openedLink';
+import { onDrop } from '../services/socket.js';
+import { currentToken, dropToken, keepToken, restoreToken } from '../services/token.js';
+import { forgetEverything } from './forgetting.js';
+
+const userSchema = z.looseObject({ id: z.string(), displayName: z.string().nullable() });
+
+export const useSessionStore = create(() => ({ user: null }));
+
+export const useUser = () => useSessionStore(({ user }) => user);
+
+async function setUser(user) {
+  useSessionStore.setState({ user });
+  await writeCache('user', user);
+}
+
+async function endSession() {
+  const erased = Promise.all([dropToken(), eraseCache()]);
+  useSessionStore.setState({ user: null });
+  forgetEverything();
+  await erased;
+}
+
+// A refused token ends the session by itself, and any other failure leaves the person signed in.
+const refreshUser = () => api.get('/me').then(setUser, () => {});
+
+/** Signs in from what the device keeps, without waiting for the server. */
+export async function restoreSession() {
+  const [token] = await Promise.all([restoreToken(), reopenCache()]);
+  const user = await readCache('user', userSchema);
+  // iOS keeps the token when the app is removed, but not the cache.
+  if (!token || !user) return endSession();
+  useSessionStore.setState({ user });
+  refreshUser();
+}
+
+async function startSession(path, credentials) {
+  const { token, user } = await api.post(path, credentials);
+  await Promise.all([keepToken(token), openCache(user.id)]);
+  await setUser(user);
+}
+
+export const signIn = (credentials) => startSession('/auth/login', credentials);
+
+export const createAccount = (credentials) => startSession('/auth/register', credentials);
+
+export const saveProfile = async (profile) => setUser(await api.patch('/me', profile));
+
+export const changePassword = (passwords) => api.put('/me/password', passwords);
+
+async function leaveDevice() {
+  await endSession();
+  forgetOpenedLink();
+}
+
+/** Works without a connection too. The server's side of the session is then left to expire. */
+export async function signOut() {
+  await api.post('/auth/logout').catch(() => {});
+  await leaveDevice();
+}
+
+export async function deleteAccount() {
+  await api.delete('/me');
+  await leaveDevice();
+}
+
+onTokenRefused(endSession);
+
+// A browser is not told why a socket closed. A request finds out whether the session has ended.
+onDrop(() => currentToken() && refreshUser());
