@@ -1,0 +1,47 @@
+import { Refusal } from '#domain/refusal.js';
+import { refusalForFault } from '../services/faults.js';
+
+const FIELDS_NAMED = 20;
+
+const BY_FASTIFY_CODE = {
+  FST_ERR_CTP_BODY_TOO_LARGE: 'body_too_large',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'not_json',
+  FST_ERR_CTP_INVALID_JSON_BODY: 'not_json',
+  FST_ERR_MAX_PARAM_LENGTH: 'not_found',
+};
+
+/** `details.fields` holds the first fault of each field, by its dotted path, for forms. */
+export function badInput(issues) {
+  const faults = issues
+    .slice(0, FIELDS_NAMED)
+    .map(({ path, message }) => [path.join('.'), message]);
+  const [field, message] = faults[0];
+  // Our own messages are sentences that name their field. Zod's are not.
+  const reason = message.endsWith('.') || !field ? message : `${field}: ${message}`;
+  return new Refusal('bad_input', { reason, fields: Object.fromEntries(faults.reverse()) });
+}
+
+export function toRefusal(error, log) {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    return badInput(
+      error.validation.map(({ instancePath, message }) => ({
+        path: instancePath.split('/').slice(1),
+        message,
+      })),
+    );
+  }
+  if (Object.hasOwn(BY_FASTIFY_CODE, error.code)) return new Refusal(BY_FASTIFY_CODE[error.code]);
+  if (error.statusCode < 500) return new Refusal('unreadable_request');
+
+  log.error({ err: error }, 'A request failed');
+  return refusalForFault(error);
+}
+
+export function answerWithError(error, request, reply) {
+  const { status, code, message, details } = toRefusal(error, request.log);
+  if (details?.retryAfterS) reply.header('retry-after', details.retryAfterS);
+  // A route may have set headers for the answer that it meant to give.
+  reply.removeHeader('content-encoding').removeHeader('etag').header('cache-control', 'no-store');
+  reply.code(status).type('application/json').send(JSON.stringify({ code, message, details }));
+}

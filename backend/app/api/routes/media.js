@@ -1,0 +1,57 @@
+import multipart from '@fastify/multipart';
+import * as z from 'zod';
+import { LIMITS } from '#domain/limits.js';
+import { Refusal } from '#domain/refusal.js';
+import { idParams } from '../../schemas/params.js';
+import { readPhoto, uploadPhoto } from '../../services/media/photos.js';
+import { RATE_LIMITS } from '../rateLimits.js';
+
+async function receiveFile(request) {
+  try {
+    const part = await request.file();
+    return await part.toBuffer();
+  } catch (error) {
+    throw new Refusal(
+      error.code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'photo_missing',
+    );
+  }
+}
+
+export default async function mediaRoutes(app) {
+  const { ctx } = app;
+  await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 10 } });
+
+  app.post(
+    '/media',
+    {
+      config: { rateLimit: RATE_LIMITS.upload },
+      schema: {
+        summary: 'Upload a JPEG, PNG or WebP photo as the multipart field "file"',
+        response: { 201: z.object({ url: z.string() }) },
+      },
+    },
+    async (request, reply) => {
+      const photo = await uploadPhoto(ctx, request.userId, await receiveFile(request));
+      return reply.code(201).send(photo);
+    },
+  );
+
+  app.get(
+    '/media/:id',
+    {
+      schema: {
+        summary: 'Read a photo, if you can read what it is attached to',
+        params: idParams,
+        querystring: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
+      },
+    },
+    async ({ userId, params, query }, reply) => {
+      const jpeg = await readPhoto(ctx, userId, params.id, query.size);
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=604800, immutable')
+        .header('vary', 'authorization')
+        .send(jpeg);
+    },
+  );
+}

@@ -1,0 +1,69 @@
+import { CamelCasePlugin, Kysely } from 'kysely';
+import { SetupError } from '../core/errors.js';
+import { isDeadlock } from './faults.js';
+import { migrate } from './migrate.js';
+
+const DEADLOCK_ATTEMPTS = 3;
+
+/** Connects to PostgreSQL or SQLite, as the settings say, and brings the tables up to date. */
+export async function openDatabase(settings, log) {
+  const { connect } = await (settings.databaseUrl
+    ? import('./postgres.js')
+    : import('./sqlite.js'));
+  let db;
+  let events;
+  try {
+    const connection = connect(settings, log);
+    events = connection.events;
+    db = new Kysely({ dialect: connection.dialect, plugins: [new CamelCasePlugin()] });
+    await migrate(db);
+  } catch (cause) {
+    await db?.destroy();
+    if (cause instanceof SetupError) throw cause;
+    const place = settings.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${settings.dataDir})`;
+    throw new SetupError(`Cannot open the database ${place}: ${cause.message || cause.code}`, {
+      cause,
+    });
+  }
+
+  /**
+   * Runs `work(trx, emit)` as one transaction. `emit(audience, frame)` reaches open sockets after
+   * the commit. The audience is `{rallyId, right}`, the members who hold the right at delivery, or
+   * `{userIds}`, which a `rallyId` narrows to those approved there.
+   */
+  async function write(work, attempt = 1) {
+    const emitted = [];
+    const emit = (audience, frame) => void emitted.push({ audience, frame });
+    let result;
+    try {
+      result = await db.transaction().execute(async (trx) => {
+        const outcome = await work(trx, emit);
+        if (emitted.length > 0) await events.beforeCommit(trx, emitted);
+        return outcome;
+      });
+    } catch (error) {
+      if (isDeadlock(error) && attempt < DEADLOCK_ATTEMPTS) return write(work, attempt + 1);
+      throw error;
+    }
+    if (emitted.length > 0) events.afterCommit(emitted);
+    return result;
+  }
+
+  return {
+    db,
+    events,
+    write: (work) => write(work),
+    /** Runs `work(trx)` on one snapshot, for an answer that takes several queries. */
+    read: (work) =>
+      db
+        .transaction()
+        .setAccessMode('read only')
+        .setIsolationLevel('repeatable read')
+        .execute(work),
+    emit: (audience, frame) => write((_trx, emit) => emit(audience, frame)),
+    async close() {
+      await events.close();
+      await db.destroy();
+    },
+  };
+}

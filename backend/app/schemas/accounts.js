@@ -1,0 +1,12 @@
+import * as z from 'zod';
+
+export const userShape = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string().nullable().describe('Null until the profile is set up'),
+  phone: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  createdAt: z.string(),
+});
+
+export const sessionShape = z.object({ token: z.string(), user: userShape });

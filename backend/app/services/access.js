@@ -1,0 +1,53 @@
+import { can } from '#domain/permissions.js';
+import { Refusal } from '#domain/refusal.js';
+
+/** The caller's membership, if it holds `right`. Outsiders do not learn that the rally exists. */
+export async function requireRight(db, userId, rallyId, right) {
+  const membership = await db
+    .selectFrom('memberships')
+    .select(['id', 'rallyId', 'userId', 'role', 'status'])
+    .where('rallyId', '=', rallyId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (can(membership, right)) return membership;
+  const knowsOfRally = ['approved', 'pending'].includes(membership?.status);
+  throw new Refusal(knowsOfRally ? 'not_allowed' : 'not_found');
+}
+
+/**
+ * Makes other writers of this rally wait until `trx` ends. Call it before reading what the write
+ * depends on. It is an update because SQLite has no FOR UPDATE.
+ */
+export async function lockRally(trx, rallyId) {
+  await trx
+    .updateTable('rallies')
+    .set((eb) => ({ draftVersion: eb.ref('draftVersion') }))
+    .where('id', '=', rallyId)
+    .execute();
+}
+
+/** Turns an event's audience into user ids. It remembers members, so make one for each delivery. */
+export function createAudienceFinder(db) {
+  const membersByRally = new Map();
+
+  async function membersOf(rallyId) {
+    if (!membersByRally.has(rallyId)) {
+      const members = await db
+        .selectFrom('memberships')
+        .select(['userId', 'role', 'status'])
+        .where('rallyId', '=', rallyId)
+        .where('status', '=', 'approved')
+        .execute();
+      membersByRally.set(rallyId, members);
+    }
+    return membersByRally.get(rallyId);
+  }
+
+  return async function findAudience({ rallyId, right, userIds }) {
+    const named = userIds && new Set(userIds);
+    if (!rallyId) return [...named];
+    return (await membersOf(rallyId))
+      .filter((member) => (!right || can(member, right)) && (!named || named.has(member.userId)))
+      .map((member) => member.userId);
+  };
+}

@@ -1,0 +1,44 @@
+import { randomBytes } from 'node:crypto';
+import { Refusal } from '#domain/refusal.js';
+import { throttleGuesses } from '../throttle.js';
+import { hashNewPassword, passwordMatches } from './passwords.js';
+import { SESSIONS_ENDED } from './sessions.js';
+
+async function storePassword(ctx, user, password, keptSessionKey = '') {
+  const passwordHash = await hashNewPassword(password, user.email);
+  await ctx.write(async (trx, emit) => {
+    await trx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .where('tokenHash', '!=', keptSessionKey)
+      .execute();
+    emit({ userIds: [user.id] }, SESSIONS_ENDED);
+  });
+}
+
+const findUser = (db, where) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'email', 'passwordHash'])
+    .where((eb) => eb.and(where))
+    .executeTakeFirstOrThrow(() => new Refusal('no_such_account'));
+
+/** Signs out every device but the one that asks. */
+export async function changePassword(ctx, userId, sessionKey, { currentPassword, newPassword }) {
+  const user = await findUser(ctx.db, { id: userId });
+  const throttle = { key: `change-password ${userId}`, limit: 10, windowS: 15 * 60 };
+  await throttleGuesses(ctx, [throttle], async () => {
+    if (!(await passwordMatches(user.passwordHash, currentPassword))) {
+      throw new Refusal('wrong_password');
+    }
+  });
+  await storePassword(ctx, user, newPassword, sessionKey);
+}
+
+/** Gives the account a random password, which it returns, and signs out every device. */
+export async function resetPassword(ctx, email) {
+  const password = randomBytes(8).toString('hex').match(/.{4}/g).join('-');
+  await storePassword(ctx, await findUser(ctx.db, { email }), password);
+  return password;
+}

@@ -1,0 +1,38 @@
+import { Refusal } from '#domain/refusal.js';
+import { lockRally } from '../access.js';
+import { discardPhotos } from '../media/cleanup.js';
+import { announceProfileChange } from './profile.js';
+import { SESSIONS_ENDED } from './sessions.js';
+
+/** Foreign keys take the rest along, or leave it without an author, as with messages. */
+export async function deleteAccount(ctx, userId) {
+  const uploads = await ctx.write(async (trx, emit) => {
+    const memberships = await trx
+      .selectFrom('memberships')
+      .select('rallyId')
+      .where('userId', '=', userId)
+      .orderBy('rallyId')
+      .execute();
+    // Nobody may hand this person a rally between the check and the deletion.
+    for (const { rallyId } of memberships) await lockRally(trx, rallyId);
+
+    const rallies = await trx
+      .selectFrom('rallies')
+      .select(['id', 'name'])
+      .where('ownerId', '=', userId)
+      .orderBy('name')
+      .execute();
+    if (rallies.length > 0) throw new Refusal('owns_rallies', { rallies });
+
+    const media = await trx
+      .selectFrom('media')
+      .select('url')
+      .where('uploaderId', '=', userId)
+      .execute();
+    await announceProfileChange(trx, emit, userId);
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+    emit({ userIds: [userId] }, SESSIONS_ENDED);
+    return media.map(({ url }) => url);
+  });
+  await discardPhotos(ctx, uploads);
+}

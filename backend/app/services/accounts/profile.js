@@ -1,0 +1,39 @@
+import { Refusal } from '#domain/refusal.js';
+import { discardPhotos } from '../media/cleanup.js';
+import { attachPhoto } from '../media/photos.js';
+
+export function readProfile(db, userId) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName', 'phone', 'photoUrl', 'createdAt'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
+}
+
+/** Has the member lists that show this person fetched again. */
+export async function announceProfileChange(trx, emit, userId) {
+  const memberships = await trx
+    .selectFrom('memberships')
+    .select(['rallyId', 'status'])
+    .where('userId', '=', userId)
+    .where('status', 'in', ['approved', 'pending'])
+    .execute();
+  for (const { rallyId, status } of memberships) {
+    const right = status === 'approved' ? 'seeMembers' : 'decideRequests';
+    emit({ rallyId, right }, { type: 'members', rallyId });
+  }
+}
+
+export async function changeProfile(ctx, userId, changes) {
+  const [before, after] = await ctx.write(async (trx, emit) => {
+    const profile = await readProfile(trx, userId);
+    const { displayName, phone, photoUrl } = { ...profile, ...changes };
+    await attachPhoto(trx, userId, photoUrl);
+    const values = { displayName, phone: phone || null, photoUrl };
+    await trx.updateTable('users').set(values).where('id', '=', userId).execute();
+    await announceProfileChange(trx, emit, userId);
+    return [profile, { ...profile, ...values }];
+  });
+  if (before.photoUrl !== after.photoUrl) await discardPhotos(ctx, [before.photoUrl]);
+  return after;
+}

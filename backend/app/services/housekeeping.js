@@ -1,0 +1,28 @@
+import { deleteExpiredSessions } from './accounts/sessions.js';
+import { sweepPhotos } from './media/cleanup.js';
+import { deleteLapsedThrottles } from './throttle.js';
+
+const FIRST_RUN_MS = 60_000;
+const EVERY_MS = 60 * 60_000;
+
+const CHORES = [deleteExpiredSessions, deleteLapsedThrottles, sweepPhotos];
+
+export async function tidyUp(ctx) {
+  for (const chore of CHORES) {
+    await chore(ctx).catch((err) => ctx.log.warn({ err, chore: chore.name }, 'Could not tidy up'));
+  }
+}
+
+/** Tidies up every hour. Returns the function that stops it. */
+export function startHousekeeping(ctx) {
+  let running;
+  let timer = setTimeout(function run() {
+    running = tidyUp(ctx);
+    timer = setTimeout(run, EVERY_MS);
+  }, FIRST_RUN_MS);
+
+  return async () => {
+    clearTimeout(timer);
+    await running;
+  };
+}

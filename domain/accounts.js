@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { phone, photoUrl, text } from './fields.js';
+
+export const emailSchema = text('The email address', 254)
+  .toLowerCase()
+  .min(1, 'Enter your email address.')
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address such as ana@example.org.');
+
+const password = z
+  .string('Enter your password.')
+  .max(128, 'A password can have at most 128 characters.');
+
+const knownPassword = password.min(1, 'Enter your password.');
+
+const newPassword = password.min(8, 'A password needs at least 8 characters.');
+
+export const signInSchema = z.object({ email: emailSchema, password: knownPassword });
+
+export const registrationSchema = z.object({ email: emailSchema, password: newPassword });
+
+export const passwordChangeSchema = z.object({ currentPassword: knownPassword, newPassword });
+
+export const profileSchema = z.object({
+  displayName: text('Your name', 40).min(2, 'Your name needs at least 2 characters.'),
+  phone: phone.nullish(),
+  photoUrl: photoUrl.nullish(),
+});
