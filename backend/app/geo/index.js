@@ -14,8 +14,9 @@ export function openGeo({ dataDir, log }) {
     const manifest = readManifest(dataDir);
     if (!manifest) throw new Refusal('no_region');
     if (open?.folder !== manifest.folder) {
+      const next = openRegion(manifest, log);
       open?.close();
-      open = openRegion(manifest, log);
+      open = next;
     }
     return open;
   }
@@ -28,7 +29,10 @@ export function openGeo({ dataDir, log }) {
       return { name, bounds, center, builtAt };
     },
     route: async (points, roadOptions) => current().route(points, roadOptions),
+    searchPlaces: async (query, near) => current().searchPlaces(query, near),
+    placeAt: async (point) => current().placeAt(point),
     roadTile: async (tile) => current().roadTile(tile),
+    labelTile: async (tile) => current().labelTile(tile),
     timeZoneAt,
     close() {
       open?.close();

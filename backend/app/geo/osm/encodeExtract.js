@@ -1,5 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import Pbf from 'pbf';
+import { boxOf } from '../boxes.js';
 
 // The field numbers are those of https://wiki.openstreetmap.org/wiki/PBF_Format
 const ENTITIES_PER_BLOCK = 8000;
@@ -28,13 +29,8 @@ function fileBlock(type, content) {
 }
 
 function headerBlock(nodes) {
-  const extreme = (pick, key) => nodes.reduce((best, node) => pick(best, node[key]), nodes[0][key]);
-  const edges = [
-    extreme(Math.min, 'lon'),
-    extreme(Math.max, 'lon'),
-    extreme(Math.max, 'lat'),
-    extreme(Math.min, 'lat'),
-  ];
+  const [west, south, east, north] = boxOf(nodes.map(({ lon, lat }) => [lon, lat]));
+  const edges = [west, east, north, south];
   const box = message((pbf) =>
     edges.forEach((edge, index) => pbf.writeSVarintField(index + 1, Math.round(edge * 1e9))),
   );

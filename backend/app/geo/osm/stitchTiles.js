@@ -1,5 +1,6 @@
 import { VectorTile } from '@mapbox/vector-tile';
 import Pbf from 'pbf';
+import { toDegrees } from '../mercator.js';
 
 const POINT = 1;
 /** How far apart, in tile units, the two halves of a way that a tile edge cut may end. */
@@ -16,11 +17,6 @@ const osmTags = (properties) =>
       .filter(([key]) => !key.startsWith('@'))
       .map(([key, value]) => [key, String(value)]),
   );
-
-function toDegrees(x, y, worldSize) {
-  const lat = Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / worldSize)));
-  return { lat: (lat * 180) / Math.PI, lon: (x / worldSize) * 360 - 180 };
-}
 
 /**
  * Turns OpenStreetMap QA tiles back into nodes and ways. The tiles have no node ids, so ways that

@@ -9,6 +9,8 @@ const BUILD_PREFIX = 'build-';
 const storeOf = (dataDir) => path.resolve(dataDir, 'regions');
 const manifestOf = (dataDir) => path.join(storeOf(dataDir), 'current.json');
 
+export const indexFileOf = (folder) => path.join(folder, 'places.sqlite');
+
 /** `{name, bounds, center, builtAt, folder}` of the region in use, or null. */
 export function readManifest(dataDir) {
   const file = manifestOf(dataDir);

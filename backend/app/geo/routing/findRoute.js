@@ -1,5 +1,6 @@
 import polyline from '@mapbox/polyline';
 import { Refusal } from '#domain/refusal.js';
+import { isInBox } from '../boxes.js';
 import { missesOf, routeFlags } from './flags.js';
 import { NO_PATH, NO_ROAD_NEAR } from './engine.js';
 import { nearestRoads, PUBLIC_ROADS } from './nearestRoads.js';
@@ -9,9 +10,6 @@ import { turnList } from './turnList.js';
 const DRIVE_WORTH_TRYING_M = 60;
 /** A service road that costs more than this lies at the end of a forest track. */
 const LONGEST_DRIVE_S = 15 * 60;
-
-const isInside = ([west, south, east, north], { lat, lon }) =>
-  lon >= west && lon <= east && lat >= south && lat <= north;
 
 /** What to ask Valhalla for. `onMinorRoad` holds the indexes of points that may use any road. */
 export function routeRequest(points, roadOptions, { passing = 'through', onMinorRoad = [] } = {}) {
@@ -82,7 +80,7 @@ async function whyNoRoute(engine, points) {
 
 /** The route from the first point through the others to the last. */
 export async function findRoute(engine, bounds, points, roadOptions = {}) {
-  const pointIndex = points.findIndex((point) => !isInside(bounds, point));
+  const pointIndex = points.findIndex((point) => !isInBox(bounds, point));
   if (pointIndex >= 0) throw new Refusal('no_route', { cause: 'outside_region', pointIndex });
 
   const trip = await bestTrip(engine, points, roadOptions);

@@ -1,0 +1,113 @@
+import polyline from '@mapbox/polyline';
+import isInPolygon from '@turf/boolean-point-in-polygon';
+import simplify from 'simplify-js';
+import { boxesMeet, boxOf, middleOf } from '../boxes.js';
+import { isRing, joinRings } from '../osm/rings.js';
+import { KINDS } from '../places/kinds.js';
+import { areaStyle, borderStyle, DEEPEST_ZOOM, labelStyle, lineStyle } from './layers.js';
+
+/** A shape is stored once for each of these zoom ranges, with the detail that the range shows. */
+const ZOOM_RANGES = [
+  [0, 8],
+  [9, 11],
+  [12, DEEPEST_ZOOM],
+];
+const SMALLEST_SHAPE_PX = 5;
+
+const degreesPerPixel = (zoom) => 360 / 512 / 2 ** zoom;
+
+/** The first zoom at which a box is large enough to be worth drawing. */
+function zoomWhereVisible([west, south, east, north]) {
+  const size = Math.max(east - west, north - south);
+  const zoom = Math.log2((SMALLEST_SHAPE_PX * degreesPerPixel(0)) / size);
+  return Math.min(DEEPEST_ZOOM, Math.ceil(zoom));
+}
+
+function simplified(line, zoom) {
+  const points = line.map(([x, y]) => ({ x, y }));
+  return simplify(points, degreesPerPixel(zoom) / 2).map(({ x, y }) => [x, y]);
+}
+
+/** Stores what the label tiles draw while an extract streams past. */
+export function openShapeWriter(db, geometry) {
+  db.exec(`CREATE VIRTUAL TABLE shapes USING rtree(id, west, east, south, north, first_zoom,
+                                                   last_zoom, +layer, +type, +properties, +lines)`);
+  const insert = db.prepare('INSERT INTO shapes VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const drawnBorders = new Set();
+
+  /** `lines` is a polygon's outer ring and its holes, or else one line, or one line of one point. */
+  function write({ layer, zoom, properties, continuous }, type, lines) {
+    const box = boxOf(lines[0]);
+    const [west, south, east, north] = box;
+    const isPoint = type === 'Point';
+    const firstZoom = isPoint || continuous ? zoom : Math.max(zoom, zoomWhereVisible(box));
+    for (const [from, to] of isPoint ? [[0, DEEPEST_ZOOM]] : ZOOM_RANGES) {
+      if (to < firstZoom) continue;
+      const parts = lines.map((line) => simplified(line, to));
+      if (type === 'Polygon' && !isRing(parts[0])) continue;
+      const kept = type === 'Polygon' ? parts.filter(isRing) : parts;
+      const encoded = kept.map((line) => polyline.encode(line)).join(' ');
+      const place = [west, east, south, north, Math.max(from, firstZoom), to];
+      insert.run(...place, layer, type, JSON.stringify(properties), encoded);
+    }
+  }
+
+  function writeLine(style, line) {
+    if (line.length > 1) write(style, 'LineString', [line]);
+  }
+
+  function addWay({ tags, refs }) {
+    const [label, line, area] = [labelStyle(tags), lineStyle(tags), areaStyle(tags)];
+    if (!label && !line && !area) return;
+    const points = geometry.lineOf(refs);
+    if (line) writeLine(line, points);
+    if (!isRing(points)) return;
+    if (area) write(area, 'Polygon', [points]);
+    // A settlement's outline usually has a node as well, and that is its label.
+    if (label && !KINDS[label.properties.kind].tags.place) {
+      write(label, 'Point', [[middleOf(boxOf(points))]]);
+    }
+  }
+
+  function addBorder(style, ways) {
+    for (const { ref } of ways) {
+      // The countries on both sides list the same way.
+      const key = `${style.properties.level} ${ref}`;
+      if (!drawnBorders.has(key)) writeLine(style, geometry.lineOfWay(ref));
+      drawnBorders.add(key);
+    }
+  }
+
+  function addMultipolygon(style, ways) {
+    const ringsOf = (members) => joinRings(members.map(({ ref }) => geometry.lineOfWay(ref)));
+    const holes = ringsOf(ways.filter(({ role }) => role === 'inner')).map((ring) => ({
+      ring,
+      box: boxOf(ring),
+    }));
+    const outers = ringsOf(ways.filter(({ role }) => role !== 'inner'));
+    for (const outer of outers) {
+      const box = boxOf(outer);
+      const own = holes.filter(
+        (hole) =>
+          boxesMeet(box, hole.box) &&
+          isInPolygon(hole.ring[0], { type: 'Polygon', coordinates: [outer] }),
+      );
+      write(style, 'Polygon', [outer, ...own.map(({ ring }) => ring)]);
+    }
+  }
+
+  function addRelation({ tags, members }) {
+    const ways = members.filter(({ type }) => type === 'way');
+    const [border, area] = [borderStyle(tags), tags.type === 'multipolygon' && areaStyle(tags)];
+    if (border) addBorder(border, ways);
+    if (area) addMultipolygon(area, ways);
+  }
+
+  function addNode({ tags, lon, lat }) {
+    const label = labelStyle(tags);
+    if (label) write(label, 'Point', [[[lon, lat]]]);
+  }
+
+  const adders = { node: addNode, way: addWay, relation: addRelation };
+  return { add: (entity) => adders[entity.type](entity) };
+}

@@ -1,0 +1,90 @@
+import { ROAD_CLASSES } from '../roadClasses.js';
+
+/**
+ * The kinds of place. The first whose `tags` match decides.
+ *
+ * - `type` is the stop type to suggest, and `weight` the kind's importance in search and on the map.
+ * - `zoom` is the first zoom with its label. `words` find it whatever its name.
+ * - `reachM` is how far around a settlement things are said to be in it.
+ * - `unnamed` names a place that is worth finding without a name of its own.
+ */
+// prettier-ignore
+export const KINDS = {
+  city: { type: 'stop', weight: 35, zoom: 4, reachM: 12_000, tags: { place: ['city'] } },
+  town: { type: 'stop', weight: 24, zoom: 7, reachM: 3000, tags: { place: ['town'] } },
+  village: { type: 'stop', weight: 17, zoom: 10, reachM: 1500, tags: { place: ['village'] } },
+  suburb: { type: 'stop', weight: 13, zoom: 12, tags: { place: ['suburb', 'borough', 'quarter'] } },
+  hamlet: { type: 'stop', weight: 10, zoom: 12, reachM: 600, tags: { place: ['hamlet'] } },
+  hotel: {
+    type: 'hotel', weight: 7, zoom: 14, words: 'hotel',
+    tags: { tourism: ['hotel', 'motel', 'guest_house', 'hostel', 'chalet', 'apartment', 'alpine_hut', 'camp_site'] },
+  },
+  meal: {
+    type: 'meal', weight: 6, zoom: 14, words: 'restaurant food',
+    tags: { amenity: ['restaurant', 'cafe', 'pub', 'bar', 'biergarten', 'fast_food', 'ice_cream', 'food_court'] },
+  },
+  fuel: {
+    type: 'stop', weight: 5, zoom: 14, words: 'fuel petrol gas station', unnamed: 'Fuel station',
+    tags: { amenity: ['fuel'] },
+  },
+  pass: {
+    type: 'poi', weight: 15, zoom: 10, words: 'pass',
+    tags: { mountain_pass: ['yes'] },
+  },
+  viewpoint: {
+    type: 'poi', weight: 8, zoom: 13, words: 'viewpoint', unnamed: 'Viewpoint',
+    tags: { tourism: ['viewpoint'] },
+  },
+  peak: { type: 'poi', weight: 6, zoom: 11, words: 'peak', tags: { natural: ['peak', 'volcano'] } },
+  sight: {
+    type: 'poi', weight: 9, zoom: 14, words: 'sight',
+    tags: {
+      tourism: ['attraction', 'museum', 'gallery', 'zoo', 'aquarium', 'theme_park'],
+      historic: ['castle', 'fort', 'monument', 'ruins', 'archaeological_site', 'manor', 'monastery', 'church', 'tower', 'city_gate', 'bridge', 'building'],
+      man_made: ['lighthouse', 'windmill', 'observatory'],
+      waterway: ['waterfall'],
+    },
+  },
+  landmark: {
+    type: 'poi', weight: 5,
+    tags: {
+      amenity: ['place_of_worship', 'monastery', 'theatre', 'townhall', 'marketplace'],
+      boundary: ['national_park'],
+      craft: ['winery', 'brewery', 'distillery'],
+      historic: ['memorial', 'yes'],
+      landuse: ['recreation_ground'],
+      leisure: ['park', 'garden', 'nature_reserve', 'stadium', 'golf_course', 'marina'],
+      natural: ['beach', 'cape', 'cave_entrance', 'gorge', 'saddle'],
+      place: ['square', 'island'],
+      tourism: ['artwork', 'picnic_site'],
+      water: ['lake', 'reservoir'],
+      waterway: ['dam'],
+    },
+  },
+  service: {
+    type: 'stop', weight: 3,
+    tags: {
+      aeroway: ['aerodrome'],
+      amenity: ['parking', 'ferry_terminal', 'charging_station', 'hospital'],
+      highway: ['services', 'rest_area'],
+      place: ['neighbourhood', 'locality', 'isolated_dwelling'],
+      railway: ['station'],
+      shop: ['car_repair', 'mall'],
+    },
+  },
+  street: { type: 'stop', weight: 2, tags: { highway: [...ROAD_CLASSES.keys(), 'pedestrian'] } },
+};
+
+const RULES = Object.entries(KINDS).flatMap(([kind, { tags }]) =>
+  Object.entries(tags).map(([key, values]) => ({ kind, key, values })),
+);
+
+export const kindOf = (tags) =>
+  RULES.find(({ key, values }) => key in tags && values.includes(tags[key]))?.kind;
+
+/** Higher for a larger town, a higher peak and anything with an encyclopedia article. */
+export function importanceOf(kind, tags) {
+  const size = Math.log10(1 + Math.max(0, Number.parseInt(tags.population, 10) || 0));
+  const height = kind === 'peak' ? Math.min(3, (Number.parseInt(tags.ele, 10) || 0) / 1500) : 0;
+  return KINDS[kind].weight + size + height + (tags.wikidata || tags.wikipedia ? 2 : 0);
+}

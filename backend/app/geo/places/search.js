@@ -1,0 +1,102 @@
+import { boxAround, metresBetween } from '../boxes.js';
+import { openCandidates } from './candidates.js';
+import { KINDS } from './kinds.js';
+import { rank } from './ranking.js';
+import { wordsOf } from './words.js';
+
+const MOST_RESULTS = 10;
+const MOST_WORDS = 8;
+const MOST_PARTS = 4;
+const SHORTEST_CORRECTED_QUERY = 4;
+const LONGEST_CORRECTED_WORD = 30;
+/** A pin this close to a named place is on that place. */
+const ON_PLACE_M = 50;
+const LOCALITY_RADII_M = [300, 2000, 15_000];
+
+const ABBREVIATIONS = new Map([
+  ['st', ['saint', 'sant', 'sankt']],
+  ['ste', ['sainte']],
+  ['sta', ['santa']],
+  ['mt', ['mount', 'mont', 'monte']],
+  ['rd', ['road']],
+]);
+
+const isNumber = (word) => /^\d/.test(word);
+
+/**
+ * The query's words, then ever fewer of them. House numbers, postcodes and countries are not
+ * indexed, so "12 High Street, Bath, England" has to shed them to find its street.
+ */
+function readingsOf(query) {
+  const parts = query.split(',', MOST_PARTS).map(wordsOf);
+  const named = parts.map((words) => words.filter((word) => !isNumber(word)));
+  const readings = [parts, ...named.map((_, dropped) => named.slice(0, named.length - dropped))];
+  const texts = readings.map((reading) => reading.flat().slice(0, MOST_WORDS).join(' '));
+  return [...new Set(texts)].filter(Boolean).map((text) => text.split(' '));
+}
+
+const asResult = ({ name, lat, lon, kind, locality, details }) => ({
+  name,
+  lat,
+  lon,
+  type: KINDS[kind].type,
+  locality,
+  details: JSON.parse(details),
+});
+
+export function openPlaceSearch(db) {
+  const candidates = openCandidates(db);
+  const placesInBox = db.prepare(
+    `SELECT places.* FROM place_boxes CROSS JOIN places USING (id)
+     WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? LIMIT 2000`,
+  );
+
+  function searchWords(words, near) {
+    const attempt = (typed) => rank(candidates.find(typed, near), typed, near, MOST_RESULTS);
+    const longForms = (word) => ABBREVIATIONS.get(word) ?? [];
+    const asTyped = attempt(
+      words.map((word) => ({ word, longForms: longForms(word), corrections: [] })),
+    );
+    if (asTyped.length === MOST_RESULTS || words.join('').length < SHORTEST_CORRECTED_QUERY) {
+      return asTyped;
+    }
+    const correctionsOf = (word) =>
+      isNumber(word) || word.length > LONGEST_CORRECTED_WORD ? [] : candidates.correctionsOf(word);
+    const typed = words.map((word) => ({
+      word,
+      longForms: longForms(word),
+      corrections: correctionsOf(word),
+    }));
+    return rank([...asTyped, ...candidates.find(typed, near)], typed, near, MOST_RESULTS);
+  }
+
+  const nearest = (point, metres) =>
+    placesInBox
+      .all(...boxAround(point, metres))
+      .map((place) => ({ ...place, distanceM: metresBetween(point, place) }))
+      .sort((a, b) => a.distanceM - b.distanceM)[0];
+
+  return {
+    /** Places for what someone has typed so far, favouring those around `near`, if given. */
+    search(query, near) {
+      for (const words of readingsOf(query)) {
+        const found = searchWords(words, near);
+        if (found.length > 0) return found.map(asResult);
+      }
+      return [];
+    },
+
+    /** `{place, locality}`: the place that a pin is on, or null, and the area that it is in. */
+    at(point) {
+      for (const radiusM of LOCALITY_RADII_M) {
+        const place = nearest(point, radiusM);
+        if (!place) continue;
+        return {
+          place: place.distanceM <= ON_PLACE_M ? asResult(place) : null,
+          locality: KINDS[place.kind].reachM ? place.name : place.locality,
+        };
+      }
+      return { place: null, locality: '' };
+    },
+  };
+}

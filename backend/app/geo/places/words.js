@@ -1,0 +1,40 @@
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** The words of a name or query, without case, accents or punctuation. "CG-2" and "CG2" agree. */
+export const wordsOf = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}·]/gu, '')
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter])
+    .match(/\p{L}+|\p{N}+/gu) ?? [];
+
+export const withoutSpaces = (spelling) => spelling.replaceAll(' ', '');
+
+/** Everything one slip away: a letter dropped, added, changed, or swapped with the next. */
+export function slipsOf(word, alphabet) {
+  const slips = new Set();
+  for (let at = 0; at <= word.length; at++) {
+    const [before, after] = [word.slice(0, at), word.slice(at)];
+    slips.add(before + after.slice(1));
+    if (after.length > 1) slips.add(before + after[1] + after[0] + after.slice(2));
+    for (const letter of alphabet) {
+      slips.add(before + letter + after).add(before + letter + after.slice(1));
+    }
+  }
+  slips.delete(word);
+  return [...slips];
+}

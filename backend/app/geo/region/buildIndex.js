@@ -1,0 +1,61 @@
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { openShapeWriter } from '../atlas/shapeWriter.js';
+import { emptyBox, extendBox, middleOf } from '../boxes.js';
+import { openGeometryStore } from '../osm/geometryStore.js';
+import { readExtract } from '../osm/readExtract.js';
+import { openPlaceWriter } from '../places/placeWriter.js';
+import { ROAD_CLASSES } from '../roadClasses.js';
+import { RegionError } from './RegionError.js';
+import { indexFileOf } from './store.js';
+
+// A failed build is thrown away whole, so it needs no journal.
+const createDatabase = (file) =>
+  new Database(file).exec('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF; BEGIN');
+
+const headerBox = ({ bbox }) =>
+  bbox && [bbox.left, bbox.bottom, bbox.right, bbox.top].map((nanodegrees) => nanodegrees / 1e9);
+
+/** Hands each tagged entity to the writers, and answers with the extract's bounds. */
+async function scanExtract({ extract, signal, onProgress }, geometry, writers) {
+  const nodeBox = emptyBox();
+  let declaredBox;
+  let hasRoads = false;
+  for await (const { entities, fraction } of readExtract(extract)) {
+    signal?.throwIfAborted();
+    for (const entity of entities) {
+      if (entity.type === 'node') {
+        geometry.addNode(entity);
+        extendBox(nodeBox, entity.lon, entity.lat);
+      } else if (entity.type === 'way') {
+        // Most ways are buildings, and those are never part of a larger outline that we draw.
+        if (!entity.tags?.building) geometry.addWay(entity);
+        hasRoads ||= ROAD_CLASSES.has(entity.tags?.highway);
+      } else if (!entity.type) {
+        declaredBox = headerBox(entity);
+      }
+      if (entity.tags) for (const writer of writers) writer.add(entity);
+    }
+    onProgress('Reading the extract', fraction);
+  }
+  if (!hasRoads) throw new RegionError('The extract has no roads. It may be cut off.');
+  return declaredBox ?? nodeBox;
+}
+
+/** Writes the file behind place search and label tiles, and answers with `{bounds, center}`. */
+export async function buildIndex(job) {
+  const scratch = createDatabase(path.join(job.scratch, 'scratch.sqlite'));
+  const index = createDatabase(indexFileOf(job.folder));
+  try {
+    const geometry = openGeometryStore(scratch);
+    const places = openPlaceWriter({ index, scratch, geometry });
+    const bounds = await scanExtract(job, geometry, [places, openShapeWriter(index, geometry)]);
+    const mainTown = await places.finish(job);
+    index.exec('COMMIT');
+    const [lon, lat] = mainTown ? [mainTown.lon, mainTown.lat] : middleOf(bounds);
+    return { bounds, center: { lat, lon } };
+  } finally {
+    scratch.close();
+    index.close();
+  }
+}
