@@ -1,0 +1,26 @@
+import { Suspense, useState } from 'react';
+import { useRally } from '../../stores/ralliesStore.js';
+import { lazyComponent } from '../lazyComponent.js';
+import { Button } from '../ui/Button.js';
+
+const GpxSheet = lazyComponent(() => import('./GpxSheet.js'), 'GpxSheet');
+
+/** Opens the GPX export of `program`, or of a `day` or `stage` in it. `as` draws the opener. */
+export function ExportGpx({ program, day, stage, as: Opener = Button, ...opener }) {
+  const rally = useRally(program.rallyId);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Opener icon="file-export" label="Export GPX" onPress={() => setOpen(true)} {...opener} />
+      {open && (
+        <Suspense>
+          <GpxSheet
+            rallyName={rally.name}
+            {...{ program, day, stage }}
+            onClose={() => setOpen(false)}
+          />
+        </Suspense>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { gpxFileName, writeGpx } from '@rally-roadbook/domain/driving/gpx.js';
+import { useState } from 'react';
+import { HAND_OVER, handOverFile } from '../../services/handOverFile';
+import { Section } from '../layout/Section.js';
+import { Button } from '../ui/Button.js';
+import { Notice } from '../ui/Notice.js';
+import { Segmented } from '../ui/Segmented.js';
+import { Sheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
+
+const FORMATS = [
+  {
+    value: 'track',
+    label: 'Track',
+    about: 'The exact line, which no device recalculates. Choose this if in doubt.',
+  },
+  {
+    value: 'route',
+    label: 'Route',
+    about:
+      'For spoken directions. Stops become Garmin via points and waypoints shaping points, and the device finds the roads between them.',
+  },
+];
+
+const dayDrive = ({ index, title, stops, stages }) => ({
+  name: `Day ${index + 1}${title ? `: ${title}` : ''}`,
+  stops,
+  stages,
+});
+
+function scopesOf(rallyName, program, day, stage) {
+  const at = day?.stages.indexOf(stage);
+  const stageDrive = () => {
+    const stops = day.stops.slice(at, at + 2);
+    return { name: `${stops[0].name} to ${stops[1].name}`, stops, stages: [stage] };
+  };
+  const dayName = day && `${rallyName}, day ${day.index + 1}`;
+  return [
+    stage && {
+      value: 'stage',
+      label: 'This stage',
+      name: `${dayName}, stage ${at + 1}`,
+      drives: [stageDrive()],
+    },
+    day && { value: 'day', label: `Day ${day.index + 1}`, name: dayName, drives: [dayDrive(day)] },
+    { value: 'rally', label: 'Whole rally', name: rallyName, drives: program.days.map(dayDrive) },
+  ].filter(Boolean);
+}
+
+/** Exports the `program`, or its `day` or that day's `stage` where they are given. */
+export function GpxSheet({ rallyName, program, day, stage, onClose }) {
+  const scopes = scopesOf(rallyName, program, day, stage);
+  const [scope, setScope] = useState(scopes[0].value);
+  const [format, setFormat] = useState('track');
+  const { name, drives } = scopes.find(({ value }) => value === scope);
+  const stale = drives.some((drive) => drive.stages.some((one) => one.stale));
+  const empty = drives.every((drive) => drive.stops.length === 0);
+
+  async function handOver() {
+    await handOverFile({
+      name: gpxFileName(name, format),
+      text: writeGpx({ name, drives, format }),
+      mimeType: 'application/gpx+xml',
+      uti: 'com.topografix.gpx',
+    });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Export GPX"
+      onClose={onClose}
+      footer={
+        <Button
+          icon={HAND_OVER.icon}
+          label={`${HAND_OVER.verb} GPX file`}
+          disabled={stale || empty}
+          onPress={handOver}
+        />
+      }
+    >
+      {scopes.length > 1 && (
+        <Section title="What">
+          <Segmented label="What to export" options={scopes} value={scope} onChange={setScope} />
+        </Section>
+      )}
+      <Section title="As">
+        <Segmented label="Kind of GPX" options={FORMATS} value={format} onChange={setFormat} />
+        <Text color="textSoft">{FORMATS.find(({ value }) => value === format).about}</Text>
+      </Section>
+      {stale && (
+        <Notice tone="warning" title="Route needs update">
+          Update it first, so that nobody follows an outdated line.
+        </Notice>
+      )}
+      {empty && <Notice>There are no stops to export.</Notice>}
+    </Sheet>
+  );
+}

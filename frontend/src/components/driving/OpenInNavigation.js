@@ -1,0 +1,100 @@
+import { navigationParts } from '@rally-roadbook/domain/driving/navigationLinks.js';
+import { countOf } from '@rally-roadbook/domain/format.js';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { openNavigationLink, takesLongLinks } from '../../services/navigationApps';
+import { toastError } from '../../stores/toastStore.js';
+import { Button } from '../ui/Button.js';
+import { Icon } from '../ui/Icon.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Notice } from '../ui/Notice.js';
+import { RowGroup } from '../ui/RowGroup.js';
+import { Segmented } from '../ui/Segmented.js';
+import { Sheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
+import { Toggle } from '../ui/Toggle.js';
+
+const APPS = [
+  { value: 'google', label: 'Google Maps' },
+  ...(Platform.OS === 'android' ? [] : [{ value: 'apple', label: 'Apple Maps' }]),
+  { value: 'waze', label: 'Waze' },
+];
+
+/** Hands `points`, each `{lat, lon, name}`, to a navigation app without losing any of them. */
+export function OpenInNavigation({ points, roadOptions, ...button }) {
+  const [open, setOpen] = useState(false);
+  const [app, setApp] = useState('google');
+  const [longLinks, setLongLinks] = useState(takesLongLinks);
+  const [opened, setOpened] = useState([]);
+
+  const named = points.map((point, at) => ({ ...point, name: point.name || `Waypoint ${at}` }));
+  const shortLinks = app === 'google' && !longLinks;
+  const parts = navigationParts(named, shortLinks ? 'googleInPhoneBrowser' : app, roadOptions);
+  const lengthMatters =
+    app === 'google' && navigationParts(points, 'googleInPhoneBrowser').length > 1;
+  const appName = APPS.find(({ value }) => value === app).label;
+
+  async function follow({ url }) {
+    await openNavigationLink(url);
+    setOpened([...opened, url]);
+  }
+
+  return (
+    <>
+      <Button
+        icon="diamond-turn-right"
+        label="Open in navigation app"
+        onPress={() => setOpen(true)}
+        {...button}
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title="Open in navigation app">
+        <Segmented label="Navigation app" options={APPS} value={app} onChange={setApp} />
+        {lengthMatters && (
+          <Toggle
+            label="Google Maps app or a computer"
+            hint="They take 9 waypoints a link. A phone’s browser takes only 3."
+            value={longLinks}
+            onChange={setLongLinks}
+          />
+        )}
+        {parts.length === 1 ? (
+          <>
+            <Text>{describe(parts[0])}</Text>
+            <Button
+              icon="arrow-up-right-from-square"
+              label={`Open ${appName}`}
+              onPress={() => follow(parts[0])}
+            />
+          </>
+        ) : (
+          <>
+            <Notice title={`This drive comes in ${parts.length} parts`}>
+              One link cannot hold its {countOf(points.length - 2, 'waypoint')}. Where a part ends,
+              come back here and open the next.
+            </Notice>
+            <RowGroup>
+              {parts.map((part, at) => (
+                <ListRow
+                  key={at}
+                  icon={opened.includes(part.url) ? 'check' : 'route'}
+                  title={`Part ${at + 1} of ${parts.length}${opened.includes(part.url) ? ' · opened' : ''}`}
+                  subtitle={describe(part)}
+                  trailing={<Icon name="arrow-up-right-from-square" size={16} color="primary" />}
+                  onPress={() => follow(part).catch(toastError)}
+                />
+              ))}
+            </RowGroup>
+          </>
+        )}
+        <Text variant="small" color="textSoft">
+          {appName} chooses its own roads between these points.
+        </Text>
+      </Sheet>
+    </>
+  );
+}
+
+function describe({ from, via, to }) {
+  const through = via.length > 0 ? `, through ${countOf(via.length, 'waypoint')}` : '';
+  return `${from.name} to ${to.name}${through}`;
+}

@@ -1,0 +1,13 @@
+import { Suspense } from 'react';
+import { LoadingState } from '../layout/LoadingState.js';
+import { lazyComponent } from '../lazyComponent.js';
+
+const LibreMap = lazyComponent(() => import('./browser/LibreMap.js'), 'LibreMap');
+
+export function MapSurface(props) {
+  return (
+    <Suspense fallback={<LoadingState label="Loading the map…" />}>
+      <LibreMap {...props} />
+    </Suspense>
+  );
+}

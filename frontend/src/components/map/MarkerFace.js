@@ -1,0 +1,146 @@
+import { STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
+import { Text, View } from 'react-native';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { Icon } from '../ui/Icon.js';
+import { CAPTION_WIDTH } from './captions.js';
+
+/** The square around a marker's disc that takes a press. Its middle stands on the position. */
+export const MARKER_BOX = 44;
+
+const STACKING = { stop: 1, waypoint: 2, warning: 3, person: 4, turn: 4, car: 6 };
+
+export const stackingOf = ({ kind, selected }) => (selected ? 5 : STACKING[kind]);
+
+/** What a screen reader says for a marker. */
+export const spokenName = ({ label, caption, detail }) =>
+  label ?? [caption, detail].filter(Boolean).join(', ');
+
+function lookOf({ kind, type, color, greyed }, { colors, stopColors, tones }) {
+  switch (kind) {
+    case 'stop':
+      return {
+        size: 32,
+        fill: stopColors[type],
+        ink: colors.onMarker,
+        icon: STOP_TYPES[type].icon,
+      };
+    case 'waypoint':
+      return { size: 28, fill: colors.card, ink: colors.text, ring: color ?? colors.primary };
+    case 'warning':
+      return {
+        size: 32,
+        fill: tones.warning.fill,
+        ink: tones.warning.text,
+        ring: tones.warning.text,
+        icon: 'triangle-exclamation',
+      };
+    case 'person':
+      return greyed
+        ? { size: 32, fill: tones.neutral.fill, ink: tones.neutral.text, icon: 'clock' }
+        : {
+            size: 32,
+            fill: colors.accent,
+            ink: colors.onAccent,
+            ring: colors.onAccent,
+            icon: 'user',
+          };
+    case 'turn':
+      return { size: 16, fill: colors.onAccent };
+    default:
+      return {
+        size: 38,
+        fill: colors.accent,
+        ink: colors.onAccent,
+        ring: colors.onAccent,
+        icon: 'car',
+      };
+  }
+}
+
+/** A marker's disc and, below it, its caption. Both twins of the map draw the same face. */
+export function MarkerFace({ marker, captioned }) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const { size, fill, ink, ring = theme.colors.card, icon } = lookOf(marker, theme);
+  const disc = { width: size, height: size, backgroundColor: fill, borderColor: ring };
+
+  return (
+    <>
+      <View style={[styles.box, marker.selected && styles.halo, marker.muted && styles.muted]}>
+        <View style={[styles.disc, disc]}>
+          {marker.number ? (
+            <Text allowFontScaling={false} style={[styles.number, { color: ink }]}>
+              {marker.number}
+            </Text>
+          ) : (
+            icon && <Icon name={icon} size={Math.round(size * 0.42)} color={ink} />
+          )}
+        </View>
+      </View>
+      {captioned && marker.caption ? <Caption marker={marker} /> : null}
+    </>
+  );
+}
+
+function Caption({ marker: { kind, caption, detail, greyed } }) {
+  const styles = useStyles();
+  const warns = kind === 'warning';
+  return (
+    <View style={styles.captionRow}>
+      <View style={[styles.caption, warns && styles.warning, greyed && styles.greyed]}>
+        <Text numberOfLines={warns ? 2 : 1} maxFontSizeMultiplier={1.3} style={styles.name}>
+          {caption}
+        </Text>
+        {detail ? (
+          <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, font, radius, space, tones, type }) => ({
+  box: {
+    width: MARKER_BOX,
+    height: MARKER_BOX,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  halo: { backgroundColor: colors.accent, borderWidth: 2, borderColor: colors.onAccent },
+  muted: { opacity: 0.5 },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2.5,
+    borderRadius: radius.round,
+    boxShadow: `0 1px 3px ${colors.scrim}`,
+  },
+  number: type.caption,
+  captionRow: {
+    width: CAPTION_WIDTH,
+    marginTop: -space.xs,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  caption: {
+    maxWidth: CAPTION_WIDTH,
+    paddingHorizontal: space.sm - 1,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  warning: { backgroundColor: tones.warning.fill, borderColor: tones.warning.text },
+  greyed: { backgroundColor: tones.neutral.fill },
+  name: { ...type.caption, color: colors.text, textAlign: 'center' },
+  detail: {
+    ...type.caption,
+    fontFamily: font.regular,
+    color: colors.textSoft,
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,94 @@
+import { STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
+import { useState } from 'react';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch.js';
+import { useRegion } from '../../stores/regionStore.js';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { Stack } from '../layout/Stack.js';
+import { IconDisc } from '../ui/IconDisc.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Notice } from '../ui/Notice.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { RowGroup } from '../ui/RowGroup.js';
+import { TextField } from '../ui/TextField.js';
+
+/** A field that searches as you type, favouring what is `near`, with its results below it. */
+export function PlaceSearch({ label = 'Search a place', near, onPick, autoFocus }) {
+  const styles = useStyles();
+  const region = useRegion();
+  const [text, setText] = useState('');
+  const { places, error, searching, retry } = usePlaceSearch(text, near);
+
+  function pick(place) {
+    setText('');
+    onPick(place);
+  }
+
+  return (
+    <Stack>
+      <TextField
+        label={label}
+        icon="magnifying-glass"
+        placeholder="Town, pass, hotel, street…"
+        hint={region && `Searches ${region.name}. Pasted coordinates work too.`}
+        value={text}
+        onChange={setText}
+        onSubmitEditing={() => !searching && places?.length > 0 && pick(places[0])}
+        submitBehavior="submit"
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        trailing={
+          text !== '' && (
+            <RoundButton
+              icon="xmark"
+              label="Clear the search"
+              busy={searching}
+              onPress={() => setText('')}
+              style={styles.clear}
+            />
+          )
+        }
+      />
+      {error && (
+        <Notice
+          tone={error.offline ? 'warning' : 'danger'}
+          title={error.message}
+          action={{ label: 'Try again', icon: 'rotate-right', onPress: retry }}
+        />
+      )}
+      {places?.length === 0 && (
+        <Notice
+          icon="magnifying-glass"
+          title={`Nothing found${region ? ` in ${region.name}` : ''}`}
+        >
+          Try the name of the nearest town, or choose the spot on the map.
+        </Notice>
+      )}
+      {places?.length > 0 && (
+        <RowGroup>
+          {places.map((place) => (
+            <Result key={`${place.name} ${place.lat} ${place.lon}`} place={place} onPick={pick} />
+          ))}
+        </RowGroup>
+      )}
+    </Stack>
+  );
+}
+
+function Result({ place, onPick }) {
+  const { stopColors } = useTheme();
+  // Towns and streets come as plain stops, which the stop's coffee cup would misname.
+  const { icon, label } = place.type === 'stop' ? { icon: 'location-dot' } : STOP_TYPES[place.type];
+  return (
+    <ListRow
+      leading={<IconDisc icon={icon} color={stopColors[place.type]} size={36} />}
+      title={place.name}
+      subtitle={[label, place.locality].filter(Boolean).join(' · ')}
+      trailing={null}
+      onPress={() => onPick(place)}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ clear: { marginRight: space.xs } }));

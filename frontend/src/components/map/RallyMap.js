@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useWide } from '../../hooks/useWide.js';
+import { useRegion } from '../../stores/regionStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { captionedIds } from './captions.js';
+import { MapSurface } from './MapSurface';
+import { useCamera } from './useCamera.js';
+import { centerOf } from './viewport.js';
+
+const NONE = [];
+
+/**
+ * The app's one map. A point is `{lat, lon}`.
+ *
+ * - `lines`: `{id, points, color, dashed, muted, selected, onPress(), onPull(from, to)}`.
+ *   `onPull` reports a line dragged with the mouse.
+ * - `markers`: `{id, kind, lat, lon, caption, detail, label, selected, muted, onPress(),
+ *   onDragEnd(point)}`, where `kind` is "stop" (with `type`), "waypoint" or "warning" (with
+ *   `number`), "person" (with `greyed`), "turn" or "car". `label` replaces the caption for screen readers.
+ * - The map shows `fitTo`, or else all it holds, at first and whenever `fitKey` changes.
+ * - `focus` is a point to bring into view: `close` also zooms in, and a new `key` does it again.
+ * - `inset` is how much of the top and bottom the `children` or the screen cover.
+ * - `embedded` leaves the wheel and one-finger drags to a scrolling page around it.
+ */
+export function RallyMap({
+  lines = NONE,
+  markers = NONE,
+  fitKey,
+  fitTo,
+  focus,
+  inset: covered,
+  embedded = false,
+  label = 'Map',
+  onPress,
+  onLongPress,
+  onCenterChange,
+  style,
+  children,
+}) {
+  const styles = useStyles();
+  const wide = useWide();
+  const region = useRegion();
+  const [camera, setCamera] = useState(null);
+  const [size, setSize] = useState(null);
+  const [bounds, setBounds] = useState(null);
+  const inset = { top: 0, bottom: 0, ...covered };
+
+  const fitAll = useCamera({
+    camera,
+    size,
+    bounds,
+    inset,
+    home: region?.bounds,
+    fitKey,
+    fitPoints: () => fitTo ?? [...markers, ...lines.flatMap((line) => line.points)],
+    focus,
+  });
+
+  function measure({ nativeEvent: { layout } }) {
+    // A screen that waits behind another has no size, and no camera can be worked out for it.
+    setSize(layout.width > 0 && layout.height > 0 ? layout : null);
+  }
+
+  function moved(shown) {
+    setBounds(shown);
+    onCenterChange?.(centerOf(shown));
+  }
+
+  return (
+    <View style={[styles.frame, style]} onLayout={measure} testID="map">
+      <MapSurface
+        lines={lines}
+        markers={markers}
+        captioned={captionedIds(markers, bounds, size)}
+        inset={inset}
+        embedded={embedded}
+        label={label}
+        region={region}
+        size={size}
+        onReady={setCamera}
+        onMoved={moved}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      />
+      {camera && size ? (
+        <View style={[styles.controls, { marginTop: inset.top }]}>
+          <RoundButton kind="card" icon="expand" label="Show the whole route" onPress={fitAll} />
+          {wide ? (
+            <>
+              <RoundButton
+                kind="card"
+                icon="plus"
+                label="Zoom in"
+                onPress={() => camera.zoomBy(1)}
+              />
+              <RoundButton
+                kind="card"
+                icon="minus"
+                label="Zoom out"
+                onPress={() => camera.zoomBy(-1)}
+              />
+            </>
+          ) : null}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  frame: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.well },
+  controls: { position: 'absolute', top: space.md, right: space.md, gap: space.sm },
+}));

@@ -1,0 +1,84 @@
+import { Map } from '@vis.gl/react-maplibre';
+import * as maplibre from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../../stores/connectionStore.js';
+import { useTheme } from '../../../theme/index.js';
+import { EmptyState } from '../../layout/EmptyState.js';
+import { atlasStyle } from './atlasStyle.js';
+import { BrowserMarker } from './BrowserMarker.js';
+import { Credit } from './Credit.js';
+import { RouteLayers } from './RouteLayers.js';
+import { usePointer } from './usePointer.js';
+
+// Metro does not emit the worker, so the web build copies it there.
+const WORKER_URL = '/maplibre/maplibre-gl-worker.mjs';
+
+const cameraOf = (map) => ({
+  fit(bounds, padding, animate) {
+    map.resize();
+    map.fitBounds(bounds, { padding, animate, duration: 500 });
+  },
+  centerOn: ({ lat, lon }, leastZoom = 0) =>
+    map.easeTo({ center: [lon, lat], zoom: Math.max(leastZoom, map.getZoom()) }),
+  zoomBy: (steps) => map.zoomTo(map.getZoom() + steps),
+});
+
+export function LibreMap({ lines, markers, captioned, inset, embedded, label, region, ...events }) {
+  const { onReady, onMoved } = events;
+  const theme = useTheme();
+  const [map, setMap] = useState(null);
+  const [unsupported, setUnsupported] = useState(false);
+  const { handlers, cursor, grip } = usePointer({ lines, ...events });
+  const atlas = useMemo(() => atlasStyle(theme, region), [theme, region]);
+  // Routes are drawn only once the style has loaded, which the operator's cannot do offline.
+  const operatorStyle = useOnline() ? region?.mapStyleUrl : null;
+
+  useEffect(() => {
+    if (!map) return;
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    onReady(cameraOf(map));
+  }, [map, onReady]);
+
+  if (unsupported) {
+    return (
+      <EmptyState
+        icon="map"
+        title="This browser cannot draw the map"
+        message="Switch on hardware acceleration in its settings, or use another browser."
+      />
+    );
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Map
+        ref={(handle) => handle && setMap(handle.getMap())}
+        mapLib={maplibre}
+        workerUrl={WORKER_URL}
+        mapStyle={operatorStyle ?? atlas}
+        locale={{ 'Map.Title': label }}
+        attributionControl={false}
+        cooperativeGestures={embedded}
+        renderWorldCopies={false}
+        dragRotate={false}
+        touchPitch={false}
+        maxZoom={18}
+        clickTolerance={5}
+        cursor={cursor}
+        onMoveEnd={({ target }) => onMoved(target.getBounds().toArray().flat())}
+        // Only a failure to start has no target. The rest are tiles out of reach, as when offline.
+        onError={({ target }) => target === null && setUnsupported(true)}
+        {...handlers}
+      >
+        <RouteLayers lines={lines} grip={grip} overAtlas={Boolean(region) && !operatorStyle} />
+        {markers.map((marker) => (
+          <BrowserMarker key={marker.id} marker={marker} captioned={captioned.has(marker.id)} />
+        ))}
+        <Credit inset={inset} />
+      </Map>
+    </View>
+  );
+}
