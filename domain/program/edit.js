@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 import { Refusal } from '../refusal.js';
 import { dayEdits } from './dayEdits.js';
 import { followLinks } from './linkedStops.js';
+import { dayOf } from './lookup.js';
 import { stageEdits } from './stageEdits.js';
 import { stopEdits } from './stopEdits.js';
 
@@ -19,9 +20,7 @@ export const namedDayIds = (edit) => [
 export const needsEveryDay = (edit) => WHOLE_RALLY_EDITS.includes(edit.type);
 
 export function refuseOlderRevisions(program, edit, revisions) {
-  const dayIds = namedDayIds(edit).filter(
-    (id) => program.days.find((day) => day.id === id)?.revision !== revisions[id],
-  );
+  const dayIds = namedDayIds(edit).filter((id) => dayOf(program, id).revision !== revisions[id]);
   if (dayIds.length > 0) throw new Refusal('revision_conflict', { dayIds });
 }
 

@@ -39,11 +39,11 @@ export function withTotals(day) {
 /**
  * Stores `routes`, a map from routing key to route, in the day's stale stages. A stage whose inputs
  * changed meanwhile has another key and stays stale; one whose inputs are those of its stored route
- * takes that route back.
+ * takes that route back. `stageIds`, if given, narrows it to those stages.
  */
-export function withRoutes(day, rallyOptions, routes, computedAt) {
+export function withRoutes(day, rallyOptions, routes, computedAt, stageIds) {
   const stages = day.stages.map((stage) => {
-    if (!stage.stale) return stage;
+    if (!stage.stale || (stageIds && !stageIds.includes(stage.id))) return stage;
     const { key } = routingInputs(day, stage, rallyOptions);
     const fresh = { ...stage, stale: false, staleCause: null, previous: null };
     if (key === stage.routedFor) return fresh;
@@ -57,6 +57,19 @@ export function withRoutes(day, rallyOptions, routes, computedAt) {
   return stages.every((stage, at) => stage === day.stages[at])
     ? day
     : withTotals({ ...day, stages });
+}
+
+/** The cause of a `no_route` refusal in words, naming the point at fault. */
+export function explainNoRoute(day, stage, { cause, pointIndex }) {
+  const points = stagePoints(day, stage);
+  if (cause === 'not_connected') {
+    return `The roads from ${points[0].name} do not connect to ${points.at(-1).name}.`;
+  }
+  const isStop = pointIndex === 0 || pointIndex === points.length - 1;
+  const point = isStop ? points[pointIndex].name : `Waypoint ${pointIndex}`;
+  return cause === 'outside_region'
+    ? `${point} is outside the region that this server has maps for.`
+    : `${point} has no road near it.`;
 }
 
 export const staleStages = (program) =>

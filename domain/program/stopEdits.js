@@ -2,14 +2,7 @@ import { Refusal } from '../refusal.js';
 import { dayOf, findStop, itemOf, withDay } from './lookup.js';
 import { samePosition, withStops } from './stages.js';
 
-const BLANK_STOP = {
-  plannedTime: null,
-  note: null,
-  stayMin: null,
-  details: {},
-  timeZone: null,
-  linkedStopId: null,
-};
+const UNFILLED = { plannedTime: null, note: null, stayMin: null, details: {} };
 
 const entriesWhere = (object, keep) =>
   Object.fromEntries(Object.entries(object).filter(([, value]) => keep(value)));
@@ -31,7 +24,7 @@ function changedStop(stop, changes) {
 
 function newStop(program, fields) {
   if (findStop(program, fields.id)) throw new Refusal('id_taken');
-  return changedStop(BLANK_STOP, fields);
+  return changedStop({ ...UNFILLED, linkedStopId: null }, fields);
 }
 
 /** `afterStopId` is null for the top of the day, and left out for its end. */
@@ -81,9 +74,7 @@ export const stopEdits = {
         const old = stops.find(({ id }) => id === fields.id);
         if (!old) return newStop(program, fields);
         // The list replaces the day, so what a stop leaves out is cleared; its link is kept.
-        const { id, order, name, lat, lon, timeZone, linkedStopId } = old;
-        const kept = { id, order, name, lat, lon, timeZone, linkedStopId };
-        return changedStop({ ...BLANK_STOP, ...kept }, fields);
+        return changedStop({ ...old, ...UNFILLED }, fields);
       }),
     );
   },

@@ -15,6 +15,9 @@ export async function up(db) {
     .addColumn('published_version', 'integer', startingAt(0))
     .addColumn('draft_version', 'integer', startingAt(0))
     .addColumn('road_options', 'text', required)
+    .addColumn('published_at', 'text')
+    // When the last published day is over. An editor can move finishes_at away from it.
+    .addColumn('ends_at', 'text')
     .addColumn('finishes_at', 'text')
     .addColumn('created_at', 'text', required)
     .execute();

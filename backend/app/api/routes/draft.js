@@ -1,0 +1,49 @@
+import { idParams } from '../../schemas/params.js';
+import {
+  draftQuery,
+  editBody,
+  generateBody,
+  stopsBody,
+  waypointsBody,
+} from '../../schemas/program.js';
+import { editDraft, replaceStops, replaceWaypoints } from '../../services/program/editDraft.js';
+import { generateRoutes } from '../../services/program/generateRoutes.js';
+import { readDraft } from '../../services/program/readDraft.js';
+import { RATE_LIMITS } from '../rateLimits.js';
+
+export default async function draftRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    '/rallies/:id/draft',
+    { schema: { summary: 'Read the draft', params: idParams, querystring: draftQuery } },
+    ({ userId, params, query }) => readDraft(ctx, userId, params.id, query.since),
+  );
+
+  app.post(
+    '/rallies/:id/edits',
+    { schema: { summary: 'Apply one edit to the draft', params: idParams, body: editBody } },
+    ({ userId, params, body }) => editDraft(ctx, userId, params.id, body),
+  );
+
+  app.put(
+    '/days/:id/stops',
+    { schema: { summary: "Replace a day's stops", params: idParams, body: stopsBody } },
+    ({ userId, params, body }) => replaceStops(ctx, userId, params.id, body),
+  );
+
+  app.put(
+    '/stages/:id/waypoints',
+    { schema: { summary: "Replace a stage's waypoints", params: idParams, body: waypointsBody } },
+    ({ userId, params, body }) => replaceWaypoints(ctx, userId, params.id, body),
+  );
+
+  app.post(
+    '/days/:id/generate',
+    {
+      schema: { summary: "Route a day's stale stages", params: idParams, body: generateBody },
+      config: { rateLimit: RATE_LIMITS.generate },
+    },
+    ({ userId, params, body }) => generateRoutes(ctx, userId, params.id, body?.stageId),
+  );
+}

@@ -1,0 +1,40 @@
+import { rallyFields } from '#domain/rallies.js';
+import { idParams as params } from '../../schemas/params.js';
+import { rallyChanges } from '../../schemas/rallies.js';
+import { changeRally } from '../../services/rallies/changeRally.js';
+import { createRally } from '../../services/rallies/createRally.js';
+import { deleteRally } from '../../services/rallies/deleteRally.js';
+import { listedRally, listRallies } from '../../services/rallies/listRallies.js';
+
+export default async function rallyRoutes(app) {
+  const { ctx } = app;
+
+  app.get('/rallies', { schema: { summary: 'List your rallies' } }, ({ userId }) =>
+    listRallies(ctx, userId),
+  );
+
+  app.post(
+    '/rallies',
+    { schema: { summary: 'Create a rally with its days', body: rallyFields } },
+    async ({ userId, body }, reply) => reply.code(201).send(await createRally(ctx, userId, body)),
+  );
+
+  app.get('/rallies/:id', { schema: { summary: 'Read a rally', params } }, (request) =>
+    listedRally(ctx, request.userId, request.params.id),
+  );
+
+  app.patch(
+    '/rallies/:id',
+    { schema: { summary: 'Change, finish or reopen a rally', params, body: rallyChanges } },
+    (request) => changeRally(ctx, request.userId, request.params.id, request.body),
+  );
+
+  app.delete(
+    '/rallies/:id',
+    { schema: { summary: 'Delete a rally and all that belongs to it', params } },
+    async (request, reply) => {
+      await deleteRally(ctx, request.userId, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+}

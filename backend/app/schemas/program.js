@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { id } from '#domain/fields.js';
+import { editSchema, stopList, waypointList } from '#domain/program/editSchemas.js';
+
+const version = z.int32().min(0);
+const revision = version.describe("The day's revision that this change was made on");
+
+export const draftQuery = z.object({
+  since: z.coerce
+    .number()
+    .pipe(version)
+    .optional()
+    .describe('Only days changed after this draftVersion'),
+});
+
+export const editBody = z.object({
+  edit: editSchema,
+  revisions: z.record(id, revision).default({}).describe('By id, for each day that the edit names'),
+});
+
+export const stopsBody = z.object({
+  revision,
+  stops: stopList,
+  dropWaypoints: z
+    .boolean()
+    .optional()
+    .describe('Confirms thinning a joined stage to 25 waypoints'),
+});
+
+export const waypointsBody = z.object({ revision, waypoints: waypointList });
+
+export const generateBody = z
+  .object({ stageId: id.optional().describe('Only this stage of the day') })
+  .nullish();
+
+export const publishBody = z
+  .object({ draftVersion: version.optional().describe('The version that was reviewed') })
+  .nullish();

@@ -1,0 +1,83 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { dayOf, itemOf } from '#domain/program/lookup.js';
+import { explainNoRoute, routingInputs, withRoutes } from '#domain/program/stageRoutes.js';
+import { Refusal } from '#domain/refusal.js';
+import { requireRight } from '../access.js';
+import { lockFor, placeOfDay } from './draftAccess.js';
+import { loadDraft } from './loadDraft.js';
+import { storeDraft } from './storeDraft.js';
+
+// Finished routes are stored this often, so a slow day shows progress and a retry carries on.
+const STORE_EVERY_MS = 1000;
+
+const runningByGeo = new WeakMap();
+
+/** A retry after a time-out joins the calculation that is still running. */
+function sharedRoute(geo, { key, points, options }) {
+  const running = runningByGeo.get(geo) ?? runningByGeo.set(geo, new Map()).get(geo);
+  if (!running.has(key)) {
+    running.set(
+      key,
+      geo.route(points, options).finally(() => running.delete(key)),
+    );
+  }
+  return running.get(key);
+}
+
+const loadDay = (trx, { rallyId, dayId }) => loadDraft(trx, rallyId, ({ id }) => id === dayId);
+
+/** Gives the day as it is now. A stage that was edited meanwhile stays stale. */
+function storeRoutes(ctx, userId, place, routes, stageIds) {
+  return ctx.write(async (trx, emit) => {
+    await lockFor(trx, userId, place.rallyId, 'editDraft');
+    const before = await loadDay(trx, place);
+    const old = dayOf(before, place.dayId);
+    const computedAt = ctx.now().toISOString();
+    const day = withRoutes(old, before.roadOptions, routes, computedAt, stageIds);
+    if (day !== old) await storeDraft(trx, emit, before, { ...before, days: [day] });
+    return day;
+  });
+}
+
+/** Updates the stale stages of a day, or just `stageId`. Those that succeed are kept in any case. */
+export async function generateRoutes(ctx, userId, dayId, stageId) {
+  const place = await placeOfDay(ctx.db, dayId);
+  const draft = await ctx.read(async (trx) => {
+    await requireRight(trx, userId, place.rallyId, 'editDraft');
+    return loadDay(trx, place);
+  });
+  const day = dayOf(draft, dayId);
+  const asked = stageId ? [itemOf(day.stages, stageId, 'stage')] : day.stages;
+  const stale = asked.filter((stage) => stage.stale);
+  if (stale.length === 0) return day;
+
+  const routes = new Map();
+  const failures = new Map();
+  async function calculate(stage) {
+    const inputs = routingInputs(day, stage, draft.roadOptions);
+    if (inputs.key === stage.routedFor) return;
+    await sharedRoute(ctx.geo, inputs).then(
+      (route) => routes.set(inputs.key, route),
+      (error) => failures.set(stage, error),
+    );
+  }
+
+  const stageIds = stale.map(({ id }) => id);
+  const allDone = Promise.all(stale.map(calculate)).then(() => true);
+  const pause = () => sleep(STORE_EVERY_MS, false, { ref: false });
+  while (!(await Promise.race([allDone, pause()]))) {
+    await storeRoutes(ctx, userId, place, routes, stageIds);
+  }
+  const updated = await storeRoutes(ctx, userId, place, routes, stageIds);
+
+  const fault = [...failures.values()].find(({ code }) => code !== 'no_route');
+  if (fault) throw fault;
+  if (failures.size === 0) return updated;
+  const stages = stale
+    .filter((stage) => failures.has(stage))
+    .map((stage) => {
+      const { details } = failures.get(stage);
+      return { stageId: stage.id, ...details, explanation: explainNoRoute(day, stage, details) };
+    });
+  throw new Refusal('no_route', { stages });
+}
