@@ -24,6 +24,12 @@ program
   .action(lazily(() => import('./commands/serve.js')));
 
 program
+  .command('backup')
+  .description('copy the database and the photos to a new folder, also while serving')
+  .argument('<dir>')
+  .action(lazily(() => import('./commands/backup.js')));
+
+program
   .command('reset-password')
   .description('give an account a new password and sign it out everywhere')
   .argument('<email>')

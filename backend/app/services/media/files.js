@@ -1,5 +1,6 @@
-import { open, readdir, rm, stat } from 'node:fs/promises';
+import { readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { syncToDisk } from '../../core/files.js';
 import { mediaDir } from '../../core/paths.js';
 
 const URL_PREFIX = '/api/v1/media/';
@@ -10,22 +11,12 @@ export const photoUrlOf = (id) => URL_PREFIX + id;
 export const photoFile = ({ settings }, url, size) =>
   join(mediaDir(settings.dataDir), url.slice(URL_PREFIX.length) + SUFFIXES[size]);
 
-async function withSynced(path, flags, use) {
-  const handle = await open(path, flags);
-  try {
-    await use?.(handle);
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
-
 /** Resolves once the files would survive a power cut. `images` holds the bytes of each size. */
 export async function writePhotoFiles(ctx, url, images) {
   for (const [size, bytes] of Object.entries(images)) {
-    await withSynced(photoFile(ctx, url, size), 'wx', (file) => file.writeFile(bytes));
+    await writeFile(photoFile(ctx, url, size), bytes, { flush: true });
   }
-  await withSynced(mediaDir(ctx.settings.dataDir), 'r');
+  await syncToDisk(mediaDir(ctx.settings.dataDir));
 }
 
 export async function removePhotoFiles(ctx, url) {
