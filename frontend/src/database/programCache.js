@@ -1,3 +1,4 @@
+import { daySchema, programSchema } from '@rally-roadbook/domain/program/programSchema.js';
 import * as z from 'zod';
 import { rallyKey, withCache } from './cache.js';
 
@@ -8,32 +9,9 @@ const daysKey = (rallyId) => rallyKey(rallyId, 'program/');
 const versionKey = (rallyId, version) => `${daysKey(rallyId)}${version}/`;
 
 const headSchema = z.object({
-  program: z.looseObject({ rallyId: z.string(), version: z.int() }),
+  program: programSchema.omit({ days: true }),
   dayCount: z.int(),
   checkedAt: z.iso.datetime(),
-});
-
-const daySchema = z.looseObject({
-  id: z.string(),
-  index: z.int(),
-  date: z.iso.date(),
-  stops: z.array(
-    z.looseObject({
-      id: z.string(),
-      type: z.string(),
-      name: z.string(),
-      lat: z.number(),
-      lon: z.number(),
-    }),
-  ),
-  stages: z.array(
-    z.looseObject({
-      id: z.string(),
-      fromStopId: z.string(),
-      toStopId: z.string(),
-      geometry: z.string().nullable(),
-    }),
-  ),
 });
 
 /** `{program, checkedAt}` of the published program kept on this device, or null. */

@@ -1,1 +1,4 @@
-export const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
+import Constants from 'expo-constants';
+
+// The built app is served by its own server. Expo's dev server has to be told of one.
+export const SERVER_URL = __DEV__ ? Constants.expoConfig.extra.serverUrl : window.location.origin;

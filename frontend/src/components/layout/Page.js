@@ -9,13 +9,13 @@ import { PageHeader } from './PageHeader.js';
  * A screen: header, content and a `footer` that stays above the keyboard. With `scroll={false}` the
  * children fill the page edge to edge, for a list or a map that minds `useBottomClearance` itself.
  */
-export function Page({ scroll = true, width, footer, children, ...header }) {
+export function Page({ scroll = true, width, footer, checkedAt, children, ...header }) {
   const styles = useStyles();
   const clearance = useBottomClearance();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <PageHeader width={width} {...header} />
-      <OfflineStrip />
+      <OfflineStrip checkedAt={checkedAt} />
       {scroll ? (
         <ScrollView
           tabIndex={0}

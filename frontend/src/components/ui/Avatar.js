@@ -9,7 +9,7 @@ function initialsOf(name) {
 }
 
 /** Stands beside a name, so screen readers skip it. The initials stay until the photo has loaded. */
-export function Avatar({ name, photoUrl, initials = initialsOf(name), size = 44, style }) {
+export function Avatar({ name, photoUrl, uri, initials = initialsOf(name), size = 44, style }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }, style]}>
@@ -21,7 +21,9 @@ export function Avatar({ name, photoUrl, initials = initialsOf(name), size = 44,
       >
         {initials}
       </Text>
-      {!!photoUrl && <Photo url={photoUrl} thumbnail style={StyleSheet.absoluteFill} />}
+      {!!(photoUrl || uri) && (
+        <Photo url={photoUrl} uri={uri} thumbnail style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

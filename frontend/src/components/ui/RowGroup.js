@@ -8,8 +8,8 @@ export function RowGroup({ children }) {
   const styles = useStyles();
   return (
     <Card flush>
-      {Children.toArray(children).map((row, index) => (
-        <View key={row.key} style={index > 0 && styles.divided}>
+      {Children.toArray(children).map((row) => (
+        <View key={row.key} style={styles.divided}>
           {row}
         </View>
       ))}
@@ -18,5 +18,6 @@ export function RowGroup({ children }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  divided: { borderTopWidth: 1, borderTopColor: colors.line },
+  // The line overlaps the row above, so the first row and an empty one show none.
+  divided: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.line },
 }));

@@ -1,0 +1,17 @@
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary.js';
+import { Overlays } from './src/components/ui/Overlays.js';
+import { Entrance } from './src/navigation/Entrance.js';
+import { useStartup } from './src/navigation/useStartup.js';
+
+export function App() {
+  const ready = useStartup();
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="light" />
+      <ErrorBoundary>{ready && <Entrance />}</ErrorBoundary>
+      <Overlays />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import './src/services/zodSetup.js';
+import { registerRootComponent } from 'expo';
+import { App } from './App.js';
+
+registerRootComponent(App);

@@ -1,0 +1,26 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULES_ONLY = ['@gorhom', '@shopify/flash-list', 'cheap-ruler', 'uqr'];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/device.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/betweenTests.js'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./babel.config.js'),
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES_ONLY.join('|')}|`),
+  ),
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

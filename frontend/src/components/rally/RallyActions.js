@@ -1,0 +1,65 @@
+import { countOf } from '@rally-roadbook/domain/format.js';
+import { can } from '@rally-roadbook/domain/permissions.js';
+import { useNavigation } from '@react-navigation/native';
+import { confirm } from '../../stores/dialogStore.js';
+import { changeRally, deleteRally } from '../../stores/ralliesStore.js';
+import { toast } from '../../stores/toastStore.js';
+import { ActionRow } from '../ui/ActionRow.js';
+import { RowGroup } from '../ui/RowGroup.js';
+
+function FinishRow({ rally }) {
+  const finish = async () => {
+    const sure = await confirm({
+      title: `Finish “${rally.name}”?`,
+      message:
+        'Location sharing stops for everyone. The roadbook, chat and photos stay readable, and you can reopen the rally.',
+      confirmLabel: 'Finish rally',
+    });
+    if (!sure) return;
+    await changeRally(rally.id, { finished: true });
+    toast('The rally is finished.', { tone: 'success' });
+  };
+
+  const reopen = async () => {
+    await changeRally(rally.id, { finished: false });
+    toast('The rally is open again.', { tone: 'success' });
+  };
+
+  return rally.status === 'finished' ? (
+    <ActionRow icon="rotate-left" title="Reopen rally" onPress={reopen} />
+  ) : (
+    <ActionRow icon="flag-checkered" title="Finish rally" onPress={finish} />
+  );
+}
+
+function DeleteRow({ rally }) {
+  const navigation = useNavigation();
+  const remove = async () => {
+    const sure = await confirm({
+      title: `Delete “${rally.name}”?`,
+      message:
+        'Its days, stops and routes, all conversations, announcements, posts, photos and transfer trips ' +
+        `are deleted for ${countOf(rally.memberCount, 'member')}. This cannot be undone.`,
+      confirmLabel: 'Delete rally',
+      destructive: true,
+    });
+    if (!sure) return;
+    await deleteRally(rally.id);
+    navigation.popTo('MyRallies');
+    toast(`“${rally.name}” was deleted.`);
+  };
+  return <ActionRow danger icon="trash" title="Delete rally" onPress={remove} />;
+}
+
+/** The ways to end a rally, or one's part in it. `rows` are those that other areas add. */
+export function RallyActions({ rally, rows }) {
+  return (
+    <RowGroup>
+      {can(rally.membership, 'finishRally') && <FinishRow rally={rally} />}
+      {rows.map((AreaRow, index) => (
+        <AreaRow key={index} rally={rally} />
+      ))}
+      {can(rally.membership, 'deleteRally') && <DeleteRow rally={rally} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatDateRange } from '@rally-roadbook/domain/format.js';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
+import { Card } from '../ui/Card.js';
+import { Faces } from '../ui/Faces.js';
+import { Icon } from '../ui/Icon.js';
+import { Text } from '../ui/Text.js';
+import { Cover } from './Cover.js';
+import { StandingPill } from './StandingPill.js';
+
+const ROLE_NAMES = { owner: 'Organizer', admin: 'Admin', participant: 'Participant' };
+
+export function RallyCard({ rally, onPress, style }) {
+  const styles = useStyles();
+  const { name, startDate, endDate, membership, faces, memberCount } = rally;
+  const approved = membership.status === 'approved';
+  return (
+    <Card flush onPress={onPress} style={style}>
+      <Cover
+        rally={rally}
+        style={styles.cover}
+        caption={
+          <Text variant="title" color="onHeader" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+        }
+      >
+        <StandingPill rally={rally} style={styles.standing} />
+      </Cover>
+      {approved && (
+        <Row style={styles.facts}>
+          <View style={styles.words}>
+            <Row>
+              <Icon name="calendar-days" size={15} color="textSoft" />
+              <Text variant="strong" style={styles.words}>
+                {formatDateRange(startDate, endDate)}
+              </Text>
+            </Row>
+            <Text variant="small" color="textSoft">
+              {ROLE_NAMES[membership.role]}
+            </Text>
+          </View>
+          <Faces people={faces} total={memberCount} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  cover: { flexGrow: 1, minHeight: 210 },
+  standing: { alignSelf: 'flex-end', margin: space.md },
+  name: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  facts: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,121 @@
+import { addDays, daysBetween } from '@rally-roadbook/domain/dates.js';
+import { calendarDate } from '@rally-roadbook/domain/fields.js';
+import { countOf } from '@rally-roadbook/domain/format.js';
+import { rallyFields } from '@rally-roadbook/domain/rallies.js';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useSavingForm } from '../../hooks/useSavingForm.js';
+import { makeStyles } from '../../theme/index.js';
+import { Page } from '../layout/Page.js';
+import { Row } from '../layout/Row.js';
+import { DateField } from '../ui/DateField.js';
+import { FormField } from '../ui/FormField.js';
+import { Photo } from '../ui/Photo.js';
+import { chosenPhoto, PhotoField, photoValue, savePhoto } from '../ui/PhotoField.js';
+import { SubmitButton } from '../ui/SubmitButton.js';
+import { Landscape } from './Landscape.js';
+
+const schema = rallyFields.omit({ coverUrl: true }).extend({ cover: chosenPhoto });
+
+const FIELD_OF = { ends_before_start: 'endDate', too_many_days: 'endDate' };
+
+const isDate = (value) => calendarDate.safeParse(value).success;
+
+function DateFields({ form: { control, setValue, formState } }) {
+  const styles = useStyles();
+  const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
+  const dayCount = isDate(startDate) && isDate(endDate) ? daysBetween(startDate, endDate) + 1 : 0;
+
+  const changeStart = (date) => {
+    const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+    setValue('startDate', date, options);
+    // A start moved past the end takes the end along, so a postponed rally keeps its length.
+    if (isDate(date) && dayCount > 0 && date > endDate) {
+      setValue('endDate', addDays(date, dayCount - 1), options);
+    }
+  };
+
+  return (
+    <Row wrap gap="md" style={styles.dates}>
+      <FormField
+        control={control}
+        name="startDate"
+        as={DateField}
+        label="Start date"
+        onChange={changeStart}
+        style={styles.date}
+      />
+      <FormField
+        control={control}
+        name="endDate"
+        as={DateField}
+        label="End date"
+        min={isDate(startDate) ? startDate : undefined}
+        hint={dayCount > 0 ? countOf(dayCount, 'day') : undefined}
+        style={styles.date}
+      />
+    </Row>
+  );
+}
+
+/**
+ * The page that creates or changes a `rally`. `save(fields)` gets the fields that were changed, and
+ * answers with the saved rally, which goes to `onSaved`, or with nothing to stay on the page.
+ */
+export function RallyForm({ title, submitLabel, rally = {}, save, onSaved, children }) {
+  const styles = useStyles();
+  const { name = '', description = '', startDate = '', endDate = '' } = rally;
+  const form = useSavingForm({
+    schema,
+    defaultValues: { name, description, startDate, endDate, cover: photoValue(rally.coverUrl) },
+    fieldOf: FIELD_OF,
+    async save({ cover, ...values }) {
+      // Sending only these keeps what another editor has changed meanwhile.
+      const changed = (field) => form.getFieldState(field).isDirty;
+      const fields = Object.fromEntries(Object.entries(values).filter(([field]) => changed(field)));
+      if (changed('cover')) fields.coverUrl = await savePhoto(cover);
+      const saved = await save(fields);
+      if (!saved) return;
+      allowLeaving();
+      onSaved(saved);
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+  const { control } = form;
+
+  const preview = (cover) => (
+    <View style={styles.cover}>
+      <Landscape seed={rally.id ?? 'a new rally'} />
+      {cover && <Photo {...cover} label="Cover photo" style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+
+  return (
+    <Page title={title} width="form" footer={<SubmitButton form={form} label={submitLabel} />}>
+      <FormField
+        control={control}
+        name="cover"
+        as={PhotoField}
+        noun="cover photo"
+        preview={preview}
+      />
+      <FormField control={control} name="name" label="Name" autoCapitalize="words" />
+      <DateFields form={form} />
+      {children}
+      <FormField
+        control={control}
+        name="description"
+        label="Description"
+        hint="Optional. Members read it once they are approved."
+        multiline
+      />
+    </Page>
+  );
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+  cover: { height: 160, overflow: 'hidden', borderRadius: radius.lg },
+  dates: { alignItems: 'flex-start' },
+  date: { flexGrow: 1, flexBasis: 170 },
+}));

@@ -1,0 +1,107 @@
+import { daysBetween } from '@rally-roadbook/domain/dates.js';
+import { formatDateRange, formatDistance } from '@rally-roadbook/domain/format.js';
+import { can } from '@rally-roadbook/domain/permissions.js';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useWide } from '../../hooks/useWide.js';
+import { useUnits } from '../../stores/preferencesStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { Column } from '../layout/Column.js';
+import { Row } from '../layout/Row.js';
+import { Card } from '../ui/Card.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { Text } from '../ui/Text.js';
+import { Cover } from './Cover.js';
+import { StandingPill } from './StandingPill.js';
+
+function Figure({ value, label }) {
+  const styles = useStyles();
+  return (
+    <Card accessible style={styles.figure}>
+      <Text variant="figure">{value}</Text>
+      <Text variant="small" color="textSoft" center>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+function DistanceFigure({ days }) {
+  const units = useUnits();
+  const metres = days.reduce((sum, day) => sum + day.distanceM, 0);
+  const incomplete = days.some(({ stages }) => stages.some(({ stale }) => stale));
+  const [figure] = formatDistance(metres, units).split(' ');
+  const unit = units === 'km' ? 'km' : 'miles';
+  return <Figure value={metres ? figure : '–'} label={incomplete ? `${unit}, incomplete` : unit} />;
+}
+
+/** The head of a rally. The figures are those of `program`, if given. `actions` go top right. */
+export function RallyHero({ rally, program, actions, width }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const days = program?.days ?? [];
+  const startDate = days[0]?.date ?? rally.startDate;
+  const endDate = days.at(-1)?.date ?? rally.endDate;
+  const dayCount = daysBetween(startDate, endDate) + 1;
+
+  const caption = (
+    <Column width={width} style={styles.caption}>
+      <Text variant="display" color="onHeader" heading={1} numberOfLines={3}>
+        {rally.name}
+      </Text>
+      <Row wrap gap="md">
+        <Text variant="strong" color="onHeader">
+          {formatDateRange(startDate, endDate)}
+        </Text>
+        <StandingPill rally={rally} />
+      </Row>
+    </Column>
+  );
+
+  return (
+    <View>
+      <Cover
+        rally={rally}
+        caption={caption}
+        style={{ minHeight: insets.top + (useWide() ? 320 : 260), paddingTop: insets.top }}
+      >
+        <Column width={width} style={styles.actions}>
+          <RoundButton kind="glass" icon="arrow-left" label="Back" onPress={useGoBack()} />
+          <Row>
+            {actions}
+            {can(rally.membership, 'editDraft') && (
+              <RoundButton
+                kind="glass"
+                icon="pen"
+                label="Edit rally details"
+                onPress={() => navigation.navigate('EditRally', { rallyId: rally.id })}
+              />
+            )}
+          </Row>
+        </Column>
+      </Cover>
+      <Column width={width} style={styles.figures}>
+        <Figure value={dayCount} label={dayCount === 1 ? 'day' : 'days'} />
+        <DistanceFigure days={days} />
+        <Figure value={rally.memberCount} label={rally.memberCount === 1 ? 'person' : 'people'} />
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  actions: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: space.lg },
+  caption: { gap: space.xs, paddingBottom: space.huge },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: -space.xxl },
+  figure: {
+    flexGrow: 1,
+    minWidth: '28%',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+  },
+}));

@@ -1,0 +1,45 @@
+import { can } from '@rally-roadbook/domain/permissions.js';
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState } from '../components/layout/EmptyState.js';
+import { Page } from '../components/layout/Page.js';
+import { ResourceView } from '../components/layout/ResourceView.js';
+import { Button } from '../components/ui/Button.js';
+import { refreshRallies, useRalliesStore, useRally } from '../stores/ralliesStore.js';
+import { WaitingPage } from './areas/index.js';
+
+function UnknownRally() {
+  const navigation = useNavigation();
+  const { fresh, error } = useRalliesStore();
+  return (
+    <Page title="Rally">
+      <ResourceView resource={{ data: fresh || undefined, error, refresh: refreshRallies }}>
+        {() => (
+          <EmptyState
+            icon="signs-post"
+            title="This rally is not open to you"
+            message="It was deleted, or you are not one of its members. To join a rally you need its code."
+          >
+            <Button label="Go to My Rallies" onPress={() => navigation.popTo('MyRallies')} />
+          </EmptyState>
+        )}
+      </ResourceView>
+    </Page>
+  );
+}
+
+/** Draws `children(rally)` for as long as the person holds `right` there. */
+export function RallyGate({ rallyId, right = 'readProgram', children }) {
+  const rally = useRally(rallyId);
+  if (!rally) return <UnknownRally />;
+  if (rally.membership.status !== 'approved') return <WaitingPage rally={rally} />;
+  if (can(rally.membership, right)) return children(rally);
+  return (
+    <Page title={rally.name}>
+      <EmptyState
+        icon="lock"
+        title="For organizers and admins"
+        message="Your role in this rally does not open this page."
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TABS } from './areas/index.js';
+import { FloatingTabBar } from './FloatingTabBar.js';
+import { framed } from './framed.js';
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_SCREENS = TABS.map((tab) => ({ name: tab.name, component: framed(tab, true) }));
+
+export function RallyTabs({ rally }) {
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar rally={rally} {...props} />}
+    >
+      {TAB_SCREENS.map(({ name, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          initialParams={{ rallyId: rally.id }}
+          options={{ title: `${name} · ${rally.name}` }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

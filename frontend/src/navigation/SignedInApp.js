@@ -1,0 +1,57 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { startSocket } from '../services/socket.js';
+import { loadRallies } from '../stores/ralliesStore.js';
+import { useTheme } from '../theme/index.js';
+import { BACKGROUND, SCREENS } from './areas/index.js';
+import { framed } from './framed.js';
+import { linking } from './linking.js';
+import { RallyTabs } from './RallyTabs.js';
+
+// In the browser too, or the keyboard would walk through the tabs that are out of sight.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+
+const STACK_SCREENS = [
+  ...SCREENS,
+  { name: 'Rally', path: 'rallies/:rallyId', title: 'Rally', component: RallyTabs },
+].map((screen) => ({ ...screen, component: framed(screen, screen.path.includes(':rallyId')) }));
+
+const documentTitle = {
+  formatter: (options, route) => `${options?.title ?? route?.name} · Rally Roadbook`,
+};
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.ground } };
+  }, [dark, colors]);
+}
+
+export function SignedInApp() {
+  useEffect(() => {
+    loadRallies();
+    return startSocket();
+  }, []);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={documentTitle}
+    >
+      <Stack.Navigator initialRouteName="MyRallies" screenOptions={{ headerShown: false }}>
+        {STACK_SCREENS.map(({ name, title, component }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+      {BACKGROUND.map((Component, index) => (
+        <Component key={index} />
+      ))}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import { Suspense } from 'react';
+import { ErrorBoundary } from '../components/layout/ErrorBoundary.js';
+import { LoadingState } from '../components/layout/LoadingState.js';
+import { SLOTS } from './areas/index.js';
+import { RallyGate } from './RallyGate.js';
+
+/** Gives a registered screen what all share: lazy loading, a way out of a crash, the access check. */
+export function framed({ component: Screen, right }, inRally) {
+  return function FramedScreen({ navigation, route }) {
+    const draw = (rally) => <Screen {...{ navigation, route, rally }} slots={SLOTS} />;
+    const rallyId = route.params?.rallyId;
+    return (
+      <ErrorBoundary
+        key={rallyId}
+        onLeave={() => navigation.reset({ routes: [{ name: 'MyRallies' }] })}
+      >
+        <Suspense fallback={<LoadingState />}>
+          {inRally ? (
+            <RallyGate rallyId={rallyId} right={right}>
+              {draw}
+            </RallyGate>
+          ) : (
+            draw()
+          )}
+        </Suspense>
+      </ErrorBoundary>
+    );
+  };
+}

@@ -1,0 +1,23 @@
+import { RallyForm } from '../components/rally/RallyForm.js';
+import { createRally } from '../stores/ralliesStore.js';
+
+export function CreateRallyScreen({ navigation }) {
+  // The rally goes beneath the editor, so that Back leads to it and not to this form.
+  const openEditor = ({ id: rallyId }) =>
+    navigation.reset({
+      index: 2,
+      routes: [
+        { name: 'MyRallies' },
+        { name: 'Rally', params: { rallyId } },
+        { name: 'ProgramEditor', params: { rallyId } },
+      ],
+    });
+  return (
+    <RallyForm
+      title="Create rally"
+      submitLabel="Create rally"
+      save={createRally}
+      onSaved={openEditor}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { View } from 'react-native';
+import { EmptyState } from '../components/layout/EmptyState.js';
+import { Page } from '../components/layout/Page.js';
+import { ResourceView } from '../components/layout/ResourceView.js';
+import { Landscape } from '../components/rally/Landscape.js';
+import { RallyShelves } from '../components/rally/RallyShelves.js';
+import { Button } from '../components/ui/Button.js';
+import { Card } from '../components/ui/Card.js';
+import { RoundButton } from '../components/ui/RoundButton.js';
+import { useBottomClearance } from '../hooks/useBottomClearance.js';
+import { refreshRallies, useRalliesStore } from '../stores/ralliesStore.js';
+import { useUser } from '../stores/sessionStore.js';
+import { makeStyles } from '../theme/index.js';
+
+function NoRallies({ onCreate, onJoin }) {
+  const styles = useStyles();
+  return (
+    <Card flush style={styles.invitation}>
+      <View style={styles.picture}>
+        <Landscape seed="the first rally" />
+      </View>
+      <EmptyState
+        title="No rallies yet"
+        message="Plan a scenic drive for your group, or join one with the code from its organizer."
+      >
+        <Button icon="plus" label="Create rally" onPress={onCreate} />
+        <Button kind="secondary" icon="ticket" label="Join with code" onPress={onJoin} />
+      </EmptyState>
+    </Card>
+  );
+}
+
+function FloatingActions({ onCreate, onJoin }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.dock, { bottom: useBottomClearance() }]}>
+      <Button
+        kind="secondary"
+        compact
+        icon="ticket"
+        label="Join with code"
+        onPress={onJoin}
+        style={styles.floating}
+      />
+      <Button
+        kind="accent"
+        compact
+        icon="plus"
+        label="Create rally"
+        onPress={onCreate}
+        style={styles.floating}
+      />
+    </View>
+  );
+}
+
+export function MyRalliesScreen({ navigation }) {
+  const styles = useStyles();
+  const { rallies, checkedAt, error } = useRalliesStore();
+  const actions = {
+    onCreate: () => navigation.navigate('CreateRally'),
+    onJoin: () => navigation.navigate('Join'),
+  };
+  const open = ({ id }) => navigation.navigate('Rally', { rallyId: id });
+
+  return (
+    <>
+      <Page
+        title="My Rallies"
+        subtitle={`Hello, ${useUser().displayName}`}
+        back={false}
+        width="content"
+        checkedAt={checkedAt}
+        actions={
+          <RoundButton
+            kind="glass"
+            icon="gear"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      >
+        <ResourceView resource={{ data: rallies, error, refresh: refreshRallies }}>
+          {() =>
+            rallies.length === 0 ? (
+              <NoRallies {...actions} />
+            ) : (
+              <>
+                <RallyShelves rallies={rallies} onOpen={open} />
+                <View style={styles.belowButtons} />
+              </>
+            )
+          }
+        </ResourceView>
+      </Page>
+      {rallies?.length > 0 && <FloatingActions {...actions} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ radius, shadow, size, space }) => ({
+  invitation: { width: '100%', maxWidth: size.form, alignSelf: 'center' },
+  picture: { height: 220 },
+  belowButtons: { height: size.field },
+  dock: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.lg,
+    pointerEvents: 'box-none',
+  },
+  floating: { minHeight: size.field, borderRadius: radius.xl, ...shadow.floating },
+}));

@@ -1,0 +1,25 @@
+import { ProfileFields, useProfileForm } from '../components/account/ProfileFields.js';
+import { Page } from '../components/layout/Page.js';
+import { SubmitButton } from '../components/ui/SubmitButton.js';
+import { useLeaveGuard } from '../hooks/useLeaveGuard.js';
+import { useUser } from '../stores/sessionStore.js';
+import { toast } from '../stores/toastStore.js';
+
+export function ProfileScreen({ navigation }) {
+  const form = useProfileForm(() => {
+    allowLeaving();
+    navigation.goBack();
+    toast('Your profile is saved.', { tone: 'success' });
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+  return (
+    <Page
+      title="Profile"
+      subtitle={useUser().email}
+      width="form"
+      footer={<SubmitButton form={form} label="Save" />}
+    >
+      <ProfileFields form={form} />
+    </Page>
+  );
+}

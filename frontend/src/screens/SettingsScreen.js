@@ -1,0 +1,56 @@
+import { can } from '@rally-roadbook/domain/permissions.js';
+import Constants from 'expo-constants';
+import { AccountActions } from '../components/account/AccountActions.js';
+import { Page } from '../components/layout/Page.js';
+import { Section } from '../components/layout/Section.js';
+import { RallyActions } from '../components/rally/RallyActions.js';
+import { Avatar } from '../components/ui/Avatar.js';
+import { ListRow } from '../components/ui/ListRow.js';
+import { RowGroup } from '../components/ui/RowGroup.js';
+import { Segmented } from '../components/ui/Segmented.js';
+import { Text } from '../components/ui/Text.js';
+import { setUnits, useUnits } from '../stores/preferencesStore.js';
+import { useRally } from '../stores/ralliesStore.js';
+import { useUser } from '../stores/sessionStore.js';
+
+const UNITS = [
+  { value: 'km', label: 'Kilometres' },
+  { value: 'mi', label: 'Miles' },
+];
+
+/** Opened from within a rally, it also has the ways to leave or end that rally. */
+export function SettingsScreen({ slots, route, navigation }) {
+  const { displayName, email, photoUrl } = useUser();
+  const rally = useRally(route.params?.rallyId);
+  return (
+    <Page title="Settings">
+      <Section title="Profile">
+        <RowGroup>
+          <ListRow
+            leading={<Avatar name={displayName} photoUrl={photoUrl} size={56} />}
+            title={displayName}
+            subtitle={email}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </RowGroup>
+      </Section>
+      {slots.settingsSections.map((AreaSection, index) => (
+        <AreaSection key={index} />
+      ))}
+      <Section title="Distances">
+        <Segmented label="Distances" options={UNITS} value={useUnits()} onChange={setUnits} />
+      </Section>
+      {can(rally?.membership, 'readProgram') && (
+        <Section title={rally.name}>
+          <RallyActions rally={rally} rows={slots.rallyRows} />
+        </Section>
+      )}
+      <Section title="Account">
+        <AccountActions />
+      </Section>
+      <Text variant="small" color="textSoft" center>
+        Rally Roadbook {Constants.expoConfig.version}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,87 @@
+import { registrationSchema, signInSchema } from '@rally-roadbook/domain/accounts.js';
+import { useState } from 'react';
+import { WelcomeFrame } from '../components/account/WelcomeFrame.js';
+import { FormField } from '../components/ui/FormField.js';
+import { Notice } from '../components/ui/Notice.js';
+import { PasswordField } from '../components/ui/PasswordField.js';
+import { Segmented } from '../components/ui/Segmented.js';
+import { SubmitButton } from '../components/ui/SubmitButton.js';
+import { Text } from '../components/ui/Text.js';
+import { useSavingForm } from '../hooks/useSavingForm.js';
+import { useLinkFragment } from '../stores/linkStore.js';
+import { createAccount, signIn } from '../stores/sessionStore.js';
+
+const RETURNING = {
+  label: 'Sign in',
+  schema: signInSchema,
+  save: signIn,
+  password: { autoComplete: 'current-password' },
+};
+
+const NEW = {
+  label: 'Create account',
+  schema: registrationSchema,
+  save: createAccount,
+  password: { autoComplete: 'new-password', hint: 'At least 8 characters.' },
+};
+
+const OPTIONS = [
+  { value: false, label: RETURNING.label },
+  { value: true, label: NEW.label },
+];
+
+export function SignInScreen() {
+  const invited = !!useLinkFragment();
+  const [isNew, setIsNew] = useState(false);
+  const { label, schema, save, password } = isNew ? NEW : RETURNING;
+  const form = useSavingForm({
+    schema,
+    save,
+    defaultValues: { email: '', password: '' },
+    fieldOf: { email_taken: 'email', password_too_common: 'password' },
+  });
+
+  const switchTo = (value) => {
+    setIsNew(value);
+    form.reset(form.getValues());
+  };
+
+  return (
+    <WelcomeFrame>
+      {invited && (
+        <Notice icon="envelope-open-text" title="You are invited to a rally">
+          Sign in or create an account, and you can ask to join.
+        </Notice>
+      )}
+      <Segmented label="Account" options={OPTIONS} value={isNew} onChange={switchTo} />
+      <FormField
+        control={form.control}
+        name="email"
+        label="Email"
+        icon="envelope"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        as={PasswordField}
+        label="Password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        {...password}
+      />
+      <SubmitButton form={form} label={label} />
+      {!isNew && (
+        <Text variant="small" color="textSoft" center>
+          Forgot your password? Whoever runs this server for your club can reset it.
+        </Text>
+      )}
+    </WelcomeFrame>
+  );
+}

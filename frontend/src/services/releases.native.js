@@ -1,0 +1,2 @@
+/** A phone gets a new release from its app store. */
+export function watchForRelease() {}

@@ -1,0 +1,18 @@
+import { cleanup, configure } from '@testing-library/react-native';
+import { server } from './fakeServer.js';
+
+// The first lazy screen of a file is compiled while a test waits for it.
+configure({ asyncUtilTimeout: 15_000 });
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  // Required late, so that a test file's own mocks apply to these modules too.
+  require('../../src/stores/forgetting.js').forgetEverything();
+  await require('../../src/database/cache.js').eraseCache();
+  await require('../../src/services/token.js').dropToken();
+  require('../../src/stores/sessionStore.js').useSessionStore.setState({ user: null });
+  require('../../src/services/network.js').reportReach(true);
+  await require('@react-native-async-storage/async-storage').clear();
+  server.reset();
+});

@@ -1,0 +1,38 @@
+// Stand-ins for the native modules that every screen touches.
+import { fakeAdapter, FakeWebSocket } from './fakeServer.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('./fakeBottomSheet.js') }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: { expoConfig: require('../../app.config.js'), executionEnvironment: 'bare' },
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'AD' }] }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+jest.mock('axios', () => ({
+  create: (defaults) => ({ request: (request) => mockAdapter({ ...defaults, ...request }) }),
+  isCancel: (error) => error.name === 'CanceledError',
+}));
+
+const mockAdapter = fakeAdapter;
+global.WebSocket = FakeWebSocket;

@@ -1,0 +1,81 @@
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+
+const answers = new Map();
+
+/** The other end of the app's requests and socket. What has no answer here fails as if offline. */
+export const server = {
+  /** Each is `{route, body, params, headers}`, with a route such as 'GET /rallies'. */
+  requests: [],
+  sockets: [],
+
+  /** `answer` is the body, or a function of the request. It may be or throw a Refusal. */
+  on(route, answer) {
+    answers.set(route, answer);
+  },
+
+  off(route) {
+    answers.delete(route);
+  },
+
+  bodiesOf: (route) =>
+    server.requests.filter((request) => request.route === route).map(({ body }) => body),
+
+  /** The app's latest socket: `accept()` it, `deliver(frame)`, `drop()` it, and read `sent`. */
+  get socket() {
+    return server.sockets.at(-1);
+  },
+
+  reset() {
+    answers.clear();
+    server.requests = [];
+    server.sockets = [];
+  },
+};
+
+export async function fakeAdapter({ method, url, data, params, headers }) {
+  const request = { route: `${method.toUpperCase()} ${url}`, body: data, params, headers };
+  server.requests.push(request);
+  if (!answers.has(request.route)) throw new Error('Network Error');
+  const answer = answers.get(request.route);
+  try {
+    const body = await (typeof answer === 'function' ? answer(request) : answer);
+    if (body instanceof Refusal) throw body;
+    return { data: body };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const { status, code, message, details } = error;
+    throw Object.assign(new Error(message), {
+      response: { status, data: { code, message, details } },
+    });
+  }
+}
+
+export class FakeWebSocket {
+  sent = [];
+  closed = false;
+
+  constructor(url, protocols, options) {
+    Object.assign(this, { url, options });
+    server.sockets.push(this);
+  }
+
+  send(text) {
+    this.sent.push(JSON.parse(text));
+  }
+
+  close() {
+    this.closed = true;
+  }
+
+  accept() {
+    this.onopen();
+  }
+
+  deliver(frame) {
+    this.onmessage({ data: JSON.stringify(frame) });
+  }
+
+  drop() {
+    this.onclose();
+  }
+}
