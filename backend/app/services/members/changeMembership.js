@@ -1,0 +1,37 @@
+import { MEMBER_ACTIONS, actionFor, changesNothing } from '#domain/membership.js';
+import { Refusal } from '#domain/refusal.js';
+import { lockRally, requireRight } from '../access.js';
+import { applyAction, refusalOf } from './applyAction.js';
+import { replaceWorkingCode } from './inviteCode.js';
+import { selectMemberships } from './queries.js';
+
+const findMembership = (trx, id) =>
+  selectMemberships(trx)
+    .where('memberships.id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+/** Somebody who only waits, or was declined, holds no right and can still walk away. */
+function findActor(trx, userId, action, target) {
+  const { right } = MEMBER_ACTIONS[action];
+  if (!right && target.userId === userId) return target;
+  return requireRight(trx, userId, target.rallyId, right ?? 'seeMembers');
+}
+
+export function changeMembership(ctx, userId, membershipId, { regenerateCode, ...change }) {
+  return ctx.write(async (trx, emit) => {
+    await lockRally(trx, (await findMembership(trx, membershipId)).rallyId);
+    // Read again: another editor may have been first to the lock.
+    const target = await findMembership(trx, membershipId);
+    const action = actionFor(change, target);
+    const actor = await findActor(trx, userId, action, target);
+    const refusal = refusalOf(action, actor, target);
+    if (refusal) throw refusal;
+
+    const work = { trx, emit, now: ctx.now() };
+    const [changed] = changesNothing(action, target)
+      ? [target]
+      : await applyAction(work, action, actor, [target]);
+    if (regenerateCode) await replaceWorkingCode(work, actor);
+    return changed;
+  });
+}
