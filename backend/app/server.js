@@ -13,7 +13,10 @@ export async function startServer(settings, log, now) {
 
   async function close() {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+    // A connection that was busy at first would be kept alive after its answer.
+    const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
     await app.close();
+    clearInterval(closeIdle);
     clearTimeout(cutOff);
     await stopHousekeeping();
     await ctx.close();

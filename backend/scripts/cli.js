@@ -24,6 +24,13 @@ program
   .action(lazily(() => import('./commands/serve.js')));
 
 program
+  .command('region')
+  .description('build roads, search and map from an OpenStreetMap extract (.osm.pbf)')
+  .argument('<file-or-url>')
+  .option('--name <name>', 'what the app calls the region')
+  .action(lazily(() => import('./commands/region.js')));
+
+program
   .command('backup')
   .description('copy the database and the photos to a new folder, also while serving')
   .argument('<dir>')

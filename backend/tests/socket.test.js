@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import WebSocket from 'ws';
-import { serverForFile } from './support/server.js';
+import { serverForFile, startTestServer } from './support/server.js';
 import { socketUrl } from './support/socket.js';
 
 const server = await serverForFile();
@@ -60,10 +60,11 @@ test('a socket closes when its session expires', async () => {
 
 test('a heartbeat drops the socket that stopped answering', async (t) => {
   t.mock.timers.enable({ apis: ['setInterval'] });
-  await server.restart();
-  const person = await server.signUp();
+  const beating = await startTestServer();
+  t.after(beating.close);
+  const person = await beating.signUp();
   const live = await person.connect();
-  const dead = new WebSocket(socketUrl(server), ['bearer', person.token], { autoPong: false });
+  const dead = new WebSocket(socketUrl(beating), ['bearer', person.token], { autoPong: false });
   await once(dead, 'open');
 
   t.mock.timers.tick(30_000);

@@ -1,27 +1,40 @@
 import Fastify from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import { VERSION } from '../core/version.js';
 
+const successShape = z.unknown().describe('Success');
+
+const refusalShape = z
+  .object({ code: z.string(), message: z.string(), details: z.unknown().optional() })
+  .describe('A refusal');
+
 async function buildDocsApp(routes) {
-  const docs = Fastify();
+  const docs = Fastify()
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler);
   await docs.register(import('@fastify/swagger'), {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Rally Roadbook', version: VERSION },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: ({ route, ...rest }) =>
-      jsonSchemaTransform({ ...rest, schema: route.config.described }),
+    transform: jsonSchemaTransform,
   });
-  await docs.register(import('@fastify/swagger-ui'), { routePrefix: '/docs', staticCSP: false });
+  await docs.register(import('@fastify/swagger-ui'), { routePrefix: '/docs', staticCSP: true });
 
   for (const { method, url, schema, config } of routes) {
     const described = {
       tags: [url.split('/')[3]],
       security: config?.open ? [] : [{ session: [] }],
       ...schema,
+      response: { ...(schema.response ?? { '2xx': successShape }), default: refusalShape },
     };
-    docs.route({ method, url, config: { described }, handler() {} });
+    docs.route({ method, url, schema: described, handler() {} });
   }
   return docs.ready();
 }

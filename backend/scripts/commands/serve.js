@@ -1,12 +1,21 @@
-import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { createLog } from '../../app/core/logging.js';
+import { loadValhalla } from '../../app/geo/routing/engine.js';
 import { startServer } from '../../app/server.js';
+import { ensureRegion } from '../regionCommand.js';
 
 export async function run(settings) {
-  const stopAsked = Promise.race(['SIGTERM', 'SIGINT'].map((signal) => once(process, signal)));
   const log = createLog(settings);
+  // Roadbooks and chat need neither the region nor the engine, so the server starts without them.
+  const warnOfRouting = ({ message }) => log.warn(`Routing and search will not work. ${message}`);
+
+  await ensureRegion(settings.dataDir).catch(warnOfRouting);
   const server = await startServer(settings, log);
+  const stopAsked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.log(`Rally Roadbook is at ${server.url}`);
+
+  if (!existsSync(settings.webDir)) log.warn('The web app is not built. Run "npm run build".');
+  await loadValhalla().catch(warnOfRouting);
 
   await stopAsked;
   await server.close();

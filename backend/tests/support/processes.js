@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PACKAGE_DIR } from '../../app/core/paths.js';
 import { createClient, signUp } from './client.js';
+import { linkDemoRegion } from './demoRegion.js';
+import { createStorage } from './storage.js';
 
 export const CLI = [process.execPath, join(PACKAGE_DIR, 'backend/scripts/cli.js')];
 
@@ -50,4 +52,22 @@ export async function spawnServer(env, { command = CLI, cwd } = {}) {
   };
   server.anonymous = createClient(server);
   return server;
+}
+
+/** Storage whose `serve(env, options)` spawns a server on it. All of it goes when the test ends. */
+export async function storageForTest(t, { region = true, ...options } = {}) {
+  const storage = await createStorage(options);
+  if (region) await linkDemoRegion(storage.dataDir);
+  const starts = [];
+  t.after(async () => {
+    for (const { value: server } of await Promise.allSettled(starts)) await server?.stop('SIGKILL');
+    await storage.remove();
+  });
+  return {
+    ...storage,
+    serve(env, spawnOptions) {
+      starts.push(spawnServer({ ...storage.env, ...env }, spawnOptions));
+      return starts.at(-1);
+    },
+  };
 }

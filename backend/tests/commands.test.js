@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { cp, readdir, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { PLACES } from './support/demoRegion.js';
+import { eventually } from './support/eventually.js';
+import { uploadPhoto } from './support/photos.js';
+import { runCommand, storageForTest } from './support/processes.js';
+import { createRally, planDay, publishedRally } from './support/program.js';
+
+test('a first start builds the demo region, and a second does not', async (t) => {
+  const storage = await storageForTest(t, { region: false });
+  const first = await storage.serve();
+  const ana = await first.signUp();
+  await publishedRally(ana);
+  assert.match((await first.stop()).output, /Building the demo region/);
+
+  const second = await storage.serve();
+  assert.equal((await second.as(ana).ok.get('/rallies')).length, 1);
+  assert.doesNotMatch(second.output(), /Building/);
+});
+
+test('SIGTERM lets a running request finish, closes sockets and exits with 0', async (t) => {
+  const server = await (await storageForTest(t)).serve();
+  const ana = await server.signUp();
+  const socket = await ana.connect();
+  const slow = request(`${server.url}/api/v1/me`, {
+    method: 'PATCH',
+    headers: {
+      authorization: `Bearer ${ana.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(slow, 'continue');
+
+  const stopped = server.stop('SIGTERM');
+  assert.equal(await socket.closed, 1012);
+  slow.end(JSON.stringify({ displayName: 'Just in time' }));
+
+  const [response] = await once(slow, 'response');
+  assert.equal(response.resume().statusCode, 200);
+  assert.equal((await stopped).code, 0);
+});
+
+test('a start that cannot work says why, with no stack and no password', async (t) => {
+  const storage = await storageForTest(t);
+  const { port } = new URL((await storage.serve()).url);
+  const file = join(storage.dataDir, 'file');
+  await writeFile(file, '');
+  await writeFile(join(storage.dataDir, '.env'), 'PUBLIC_URL=rally.example.org\n');
+
+  for (const [env, cwd, reason] of [
+    [{}, storage.dataDir, /PUBLIC_URL must be/],
+    [{ PORT: port }, undefined, /PORT \d+: another program uses it/],
+    [{ DATA_DIR: file }, undefined, /Cannot use DATA_DIR/],
+    [
+      { DATABASE_URL: `postgres://club:hunter22@localhost/rallies?host=${storage.dataDir}` },
+      undefined,
+      /Cannot open the database at DATABASE_URL/,
+    ],
+  ]) {
+    const { code, output } = await runCommand(['serve'], { ...storage.env, ...env }, cwd);
+    assert.equal(code, 1);
+    assert.match(output, reason);
+    assert.doesNotMatch(output, /\n +at |hunter22/);
+  }
+});
+
+test("reset-password ends the account's sessions on a running server", async (t) => {
+  const storage = await storageForTest(t);
+  const server = await storage.serve();
+  const [ana, bruno] = [await server.signUp(), await server.signUp()];
+  const socket = await ana.connect();
+  const signIn = (password) => server.anonymous.post('/auth/login', { email: ana.email, password });
+
+  const { output } = await runCommand(['reset-password', ana.email.toUpperCase()], storage.env);
+
+  assert.equal((await ana.get('/me')).status, 401);
+  assert.equal(await socket.closed, 4401);
+  assert.equal((await signIn(ana.password)).status, 401);
+  assert.equal((await signIn(/password is: (\S+)/.exec(output)[1])).status, 200);
+  assert.equal((await bruno.get('/me')).status, 200);
+  assert.deepEqual(await runCommand(['reset-password', 'nobody@example.org'], storage.env), {
+    code: 1,
+    output: 'There is no account with that email address.\n',
+  });
+});
+
+test('commands refuse a folder with no database, and leave it empty', async (t) => {
+  const { dataDir, env } = await storageForTest(t, { region: false, postgresUrl: '' });
+  for (const args of [
+    ['reset-password', 'ana@example.org'],
+    ['backup', join(dataDir, 'copy')],
+  ]) {
+    assert.match((await runCommand(args, env)).output, /There is no database in/);
+  }
+  assert.deepEqual(await readdir(dataDir), []);
+});
+
+/** The steps that docs/hosting.md gives. */
+async function restore(backupDir, { dataDir, env }) {
+  await cp(backupDir, dataDir, { recursive: true });
+  if (!env.DATABASE_URL) return;
+  const dump = join(backupDir, 'roadbook.pgdump');
+  execFileSync('pg_restore', ['--no-owner', '--dbname', env.DATABASE_URL, dump]);
+}
+
+test('a backup made while people write restores, photos included', async (t) => {
+  const [live, restored] = [await storageForTest(t), await storageForTest(t)];
+  const ana = await (await live.serve()).signUp('Ana');
+  const rally = await publishedRally(ana, { coverUrl: await uploadPhoto(ana) });
+  const backupDir = join(live.dataDir, 'backup');
+
+  let backup;
+  runCommand(['backup', backupDir], live.env).then((result) => (backup = result));
+  while (!backup) await createRally(ana, { coverUrl: await uploadPhoto(ana) });
+  assert.equal(backup.code, 0, backup.output);
+  assert.match((await runCommand(['backup', backupDir], live.env)).output, /is not empty/);
+
+  await restore(backupDir, restored);
+  const anaLater = (await restored.serve()).as(ana);
+  assert.deepEqual(await anaLater.ok.get(`/rallies/${rally.id}/program`), rally.program);
+  for (const { coverUrl } of await anaLater.ok.get('/rallies')) {
+    assert.deepEqual(await anaLater.ok.get(coverUrl), await ana.ok.get(coverUrl));
+  }
+  await planDay(anaLater, rally, [PLACES.prado], 1);
+});
+
+test('the log holds no password, token, email, search or note', async (t) => {
+  const server = await (await storageForTest(t)).serve();
+  const ana = await server.signUp('Ana');
+  await server.anonymous.post('/auth/login', { email: ana.email, password: 'Secret slip' });
+  await ana.get('/places?q=Secretville');
+  await ana.get('/Secret-path?token=Secret');
+  await planDay(ana, await createRally(ana), [{ ...PLACES.port, note: 'Secret gate code' }]);
+  const socket = await ana.connect();
+  socket.send({ type: 'message', text: 'Secret message' });
+  await socket.next('error');
+  await eventually(() => assert.match(server.output(), /days\/:id\/stops/));
+
+  const { output } = await server.stop();
+  for (const secret of [ana.password, ana.token, ana.email, 'Secret']) {
+    assert.ok(!output.includes(secret), `The log holds ${secret}`);
+  }
+});
