@@ -126,3 +126,10 @@ export const editSchema = z.discriminatedUnion('type', [
   named('insertDay', { id: madeId, afterDayId: dayId.nullable() }),
   named('removeDay', { dayId, dropDays: confirmed }),
 ]);
+
+/** The edit as the server will read it, or the refusal that it would get. */
+export function parseEdit(edit) {
+  const { data, error } = editSchema.safeParse(edit);
+  if (error) throw new Refusal('bad_input', { reason: error.issues[0].message });
+  return data;
+}

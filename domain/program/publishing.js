@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { formatDay } from '../format.js';
+import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { staleStages } from './stageRoutes.js';
 import { stopContent } from './stages.js';
@@ -63,6 +64,22 @@ export function changesSince(published, draft) {
     .filter(({ id }) => !days.has(id))
     .map((day) => ({ day, removed: true, lines: ['Day removed'] }));
   return [...changed, ...removed].sort((a, b) => a.day.date.localeCompare(b.day.date));
+}
+
+export const changeHeading = ({ day, removed }) =>
+  removed ? formatDay(day.date) : `Day ${day.index + 1}, ${formatDay(day.date)}`;
+
+/** An announcement that tells participants of `changes`, cut to fit. */
+export function announcementOf(changes) {
+  const body = changes
+    .map((change) => [changeHeading(change), ...change.lines.map((line) => `• ${line}`)].join('\n'))
+    .join('\n\n');
+  const lastWholeLine = body.lastIndexOf('\n', LIMITS.longTextChars - 2);
+  const fits = body.length <= LIMITS.longTextChars;
+  return {
+    title: 'The program has changed',
+    body: fits ? body : `${body.slice(0, lastWholeLine)}\n…`,
+  };
 }
 
 /** The next published program. A day's `changedIn` is the version that last changed it. */

@@ -8,11 +8,11 @@ import { drivingSlot, thinnedTo } from './waypoints.js';
 const stageIdOf = (from, to) => `${from.id}_${to.id}`;
 
 export const STALE_REASONS = {
-  stops_changed: 'The stops changed',
-  stop_moved: 'A stop was moved on the map',
-  stop_edited: 'A stop was edited',
-  waypoints: 'The waypoints changed',
-  road_options: 'The road options changed',
+  stops_changed: 'Stops changed',
+  stop_moved: 'Stop moved',
+  stop_edited: 'Stop edited',
+  waypoints: 'Waypoints changed',
+  road_options: 'Road options changed',
 };
 
 export const markedStale = (stage, reason, by) => ({

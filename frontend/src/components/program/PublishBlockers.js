@@ -1,0 +1,39 @@
+import { countOf } from '@rally-roadbook/domain/format.js';
+import { findStage } from '@rally-roadbook/domain/program/lookup.js';
+import { useRouteFailure } from '../../stores/routingStore.js';
+import { Stack } from '../layout/Stack.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Notice } from '../ui/Notice.js';
+import { RowGroup } from '../ui/RowGroup.js';
+
+function Blocker({ draft, stageId, onPress }) {
+  const { day, from, to } = findStage(draft, stageId);
+  const failure = useRouteFailure(draft.rallyId, stageId);
+  const state = failure ? `${failure.message}. ${failure.explanation}` : 'Route needs update';
+  return (
+    <ListRow
+      icon={failure ? 'circle-exclamation' : 'rotate'}
+      danger={!!failure}
+      title={`${from.name} to ${to.name}`}
+      subtitle={`Day ${day.index + 1} · ${state}`}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The stale stages that stand in the way of publishing. */
+export function PublishBlockers({ draft, stale, onOpenStage }) {
+  const title = `${countOf(stale.length, 'route needs', 'routes need')} an update first`;
+  return (
+    <Stack>
+      <Notice tone="warning" title={title}>
+        Publishing waits for them, so that nobody follows an outdated line.
+      </Notice>
+      <RowGroup>
+        {stale.map(({ stage: { id } }) => (
+          <Blocker key={id} draft={draft} stageId={id} onPress={() => onOpenStage(id)} />
+        ))}
+      </RowGroup>
+    </Stack>
+  );
+}

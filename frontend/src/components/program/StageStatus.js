@@ -1,0 +1,57 @@
+import { formatDifference } from '@rally-roadbook/domain/format.js';
+import { roadNotes } from '@rally-roadbook/domain/program/roadOptions.js';
+import { STALE_REASONS } from '@rally-roadbook/domain/program/stages.js';
+import { useDraftEntry } from '../../stores/draftStore.js';
+import { useUnits } from '../../stores/preferencesStore.js';
+import { useRouteFailure } from '../../stores/routingStore.js';
+import { Remark } from './Remark.js';
+
+const ROAD_ICONS = { motorway: 'road', toll: 'coins', ferry: 'ferry' };
+
+export function RoadNotes({ stage, roadOptions }) {
+  return roadNotes(stage, roadOptions).map(({ road, unwanted, text }) => (
+    <Remark key={road} icon={ROAD_ICONS[road]} tone={unwanted ? 'warning' : undefined}>
+      {text}
+    </Remark>
+  ));
+}
+
+function StaleRemarks({ rallyId, stage }) {
+  const failure = useRouteFailure(rallyId, stage.id);
+  const { reason, by } = stage.staleCause;
+  return (
+    <>
+      <Remark
+        icon="rotate"
+        tone="warning"
+        detail={by?.name ? `${STALE_REASONS[reason]} by ${by.name}` : STALE_REASONS[reason]}
+      >
+        Route needs update
+      </Remark>
+      {failure && (
+        <Remark icon="circle-exclamation" tone="danger" detail={failure.explanation}>
+          {failure.message}
+        </Remark>
+      )}
+    </>
+  );
+}
+
+/** What an editor should know of a draft's stage, as rows for the parent to space. May be none. */
+export function StageStatus({ rallyId, stage }) {
+  const units = useUnits();
+  const { data: draft } = useDraftEntry(rallyId);
+  if (!draft) return null;
+  if (stage.stale) return <StaleRemarks rallyId={rallyId} stage={stage} />;
+  const isUnpublished = stage.computedAt > (draft.publishedAt ?? '');
+  return (
+    <>
+      {stage.previous && isUnpublished && (
+        <Remark icon="code-compare" tone="info">
+          {formatDifference(stage, stage.previous, units)}
+        </Remark>
+      )}
+      <RoadNotes stage={stage} roadOptions={draft.roadOptions} />
+    </>
+  );
+}

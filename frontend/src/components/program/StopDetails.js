@@ -1,0 +1,48 @@
+import { dialLink, webLink } from '@rally-roadbook/domain/links.js';
+import { shownDetails } from '@rally-roadbook/domain/program/stopTypes.js';
+import { openURL } from 'expo-linking';
+import { View } from 'react-native';
+import { toast } from '../../stores/toastStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { Icon } from '../ui/Icon.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+
+const LINK_OF_KIND = { phone: dialLink, link: webLink };
+
+const open = (url) => openURL(url).catch(() => toast('This device has no app to open that.'));
+
+function DetailRow({ detail: { icon, label, kind, text } }) {
+  const styles = useStyles();
+  const url = LINK_OF_KIND[kind]?.(text);
+  const content = (
+    <>
+      <Icon name={icon} size={14} color="textSoft" style={styles.icon} />
+      <Text color="textSoft" style={styles.words} selectable={!url}>
+        {label}:{' '}
+        <Text style={url && styles.link}>{url ? text.replace(/^https?:\/\//, '') : text}</Text>
+      </Text>
+    </>
+  );
+  if (!url) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable role="link" onPress={() => open(url)} style={[styles.row, styles.target]}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** The filled fields of a stop's type, but for the keys in `omit`, as rows for the parent to space. */
+export function StopDetails({ stop, omit = [] }) {
+  return shownDetails(stop)
+    .filter(({ key }) => !omit.includes(key))
+    .map((detail) => <DetailRow key={detail.key} detail={detail} />);
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  row: { flexDirection: 'row', gap: space.sm },
+  target: { minHeight: size.target, paddingVertical: 10, marginVertical: -space.xs },
+  icon: { width: 18, marginTop: 4, textAlign: 'center' },
+  words: { flex: 1 },
+  link: { textDecorationLine: 'underline' },
+}));
