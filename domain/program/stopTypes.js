@@ -112,3 +112,10 @@ export function shownDetails(stop) {
 }
 
 export const stayOf = (stop) => (STOP_TYPES[stop.type].hasStay ? (stop.stayMin ?? 0) : 0);
+
+/** The stop as it is published: what was typed under another type stays in the draft. */
+export const publicStop = (stop) => ({
+  ...stop,
+  stayMin: STOP_TYPES[stop.type].hasStay ? stop.stayMin : null,
+  details: Object.fromEntries(shownDetails(stop).map(({ key, value }) => [key, value])),
+});

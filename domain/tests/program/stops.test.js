@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { changesSince } from '../../program/changes.js';
 import { stopFields } from '../../program/editSchemas.js';
-import { changesSince, publishedCopy } from '../../program/publishing.js';
+import { publishedCopy } from '../../program/publishing.js';
 import { rebaseEdit } from '../../program/rebase.js';
 import { DETAIL_FIELDS, shownDetails, STOP_TYPES } from '../../program/stopTypes.js';
 import { at, draftOf, edit, namesOf, refusedWith, routed, shaped, stop } from './drafts.js';

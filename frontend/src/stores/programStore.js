@@ -1,4 +1,4 @@
-import { programEtag } from '@rally-roadbook/domain/program/etag.js';
+import { programEtag } from '@rally-roadbook/domain/program/versions.js';
 import { programSchema } from '@rally-roadbook/domain/program/programSchema.js';
 import * as z from 'zod';
 import { rallyKey, readCache, writeCache } from '../database/cache.js';

@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
-import { programEtag } from '#domain/program/etag.js';
+import { programEtag } from '#domain/program/versions.js';
 import { Refusal } from '#domain/refusal.js';
 import { requireRight } from '../access.js';
 

@@ -1,4 +1,4 @@
-import { changeHeading } from '@rally-roadbook/domain/program/publishing.js';
+import { changeHeading } from '@rally-roadbook/domain/program/changes.js';
 import { Stack } from '../layout/Stack.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';

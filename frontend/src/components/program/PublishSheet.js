@@ -1,5 +1,5 @@
 import { countOf } from '@rally-roadbook/domain/format.js';
-import { announcementOf, changesSince } from '@rally-roadbook/domain/program/publishing.js';
+import { announcementOf, changesSince } from '@rally-roadbook/domain/program/changes.js';
 import { staleStages } from '@rally-roadbook/domain/program/stageRoutes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';

@@ -1,1 +1,5 @@
-export const programArea = {};
+import { RoadbookScreen } from '../../screens/RoadbookScreen.js';
+
+export const programArea = {
+  tabs: [{ name: 'Roadbook', path: 'roadbook', icon: 'book-open', component: RoadbookScreen }],
+};

@@ -1,0 +1,39 @@
+import { useCan } from '../../stores/ralliesStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { Column } from '../layout/Column.js';
+import { EmptyState } from '../layout/EmptyState.js';
+import { ResourceView } from '../layout/ResourceView.js';
+import { RallyHero } from '../rally/RallyHero.js';
+import { Text } from '../ui/Text.js';
+import { EditorBar } from './EditorBar.js';
+import { PublishedNotices } from './PublishedNotices.js';
+
+const NOT_PUBLISHED = (
+  <EmptyState
+    icon="book-open"
+    title="The program is not published yet"
+    message="The roadbook appears here as soon as the organizers publish it."
+  />
+);
+
+/** All that stands above the days: the rally, the editors' controls, and any state but "ready". */
+export function RoadbookHead({ rally, resource }) {
+  const styles = useStyles();
+  const isEditor = useCan(rally.id, 'editDraft');
+  return (
+    <>
+      <RallyHero rally={rally} program={resource.data} />
+      <Column style={styles.head}>
+        {!!rally.description && <Text color="textSoft">{rally.description}</Text>}
+        {isEditor && <EditorBar rallyId={rally.id} isDraft={resource.isDraft} />}
+        <ResourceView resource={resource}>
+          {(program) =>
+            program ? !resource.isDraft && <PublishedNotices program={program} /> : NOT_PUBLISHED
+          }
+        </ResourceView>
+      </Column>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ head: { gap: space.lg, paddingTop: space.lg } }));

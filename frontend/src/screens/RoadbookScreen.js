@@ -1,0 +1,89 @@
+import { overnightStays } from '@rally-roadbook/domain/program/hotels.js';
+import { FlashList } from '@shopify/flash-list';
+import { format } from 'date-fns/format';
+import { useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../components/layout/Column.js';
+import { OfflineStrip } from '../components/layout/OfflineStrip.js';
+import { DayEnd } from '../components/roadbook/DayEnd.js';
+import { DayOpening } from '../components/roadbook/DayOpening.js';
+import { DayPicker } from '../components/roadbook/DayPicker.js';
+import { RoadbookHead } from '../components/roadbook/RoadbookHead.js';
+import { StageLeg } from '../components/roadbook/StageLeg.js';
+import { StopCard } from '../components/roadbook/StopCard.js';
+import { timelineOf } from '../components/roadbook/timeline.js';
+import { useBottomClearance } from '../hooks/useBottomClearance.js';
+import { useProgram } from '../hooks/useProgram.js';
+import { useOnline } from '../stores/connectionStore.js';
+import { useProgramEntry } from '../stores/programStore.js';
+import { makeStyles } from '../theme/index.js';
+
+const ROWS = {
+  picker: DayPicker,
+  opening: DayOpening,
+  stop: StopCard,
+  stage: StageLeg,
+  end: DayEnd,
+};
+
+/** `number` counts from 1. Without one it is today during the rally, and else the first day. */
+function dayToShow({ days }, number, today) {
+  return days[Number(number) - 1] ?? days.find(({ date }) => date === today) ?? days[0];
+}
+
+export function RoadbookScreen({ rally, route, navigation }) {
+  const styles = useStyles();
+  const list = useRef(null);
+  const { top } = useSafeAreaInsets();
+  const online = useOnline();
+  const clearance = useBottomClearance();
+  const resource = useProgram(rally.id);
+  const { checkedAt } = useProgramEntry(rally.id);
+  const { data: program, isDraft } = resource;
+
+  const today = format(new Date(), 'yyyy-MM-dd');
+  const day = program && dayToShow(program, route.params?.day, today);
+  const stays = useMemo(() => program && overnightStays(program), [program]);
+  const rows = useMemo(() => (day ? timelineOf(day, stays[day.index]) : []), [day, stays]);
+
+  const onPickDay = ({ index }) => navigation.setParams({ day: String(index + 1) });
+  function onTurnPage(next) {
+    onPickDay(next);
+    list.current.scrollToIndex({ index: 0, viewOffset: -top });
+  }
+
+  function renderRow({ item: { kind, id: _key, ...row } }) {
+    const Row = ROWS[kind];
+    return (
+      <Column>
+        <Row {...{ program, isDraft, day, today, onPickDay, onTurnPage }} {...row} />
+      </Column>
+    );
+  }
+
+  return (
+    <View style={styles.page}>
+      {!online && (
+        <View style={[styles.strip, { paddingTop: top }]}>
+          <OfflineStrip checkedAt={checkedAt} />
+        </View>
+      )}
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<RoadbookHead rally={rally} resource={resource} />}
+        contentContainerStyle={{ paddingBottom: clearance }}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.ground },
+  strip: { backgroundColor: colors.header },
+}));
