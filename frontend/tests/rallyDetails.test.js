@@ -10,7 +10,7 @@ const press = async (name) => userEvent.press(await screen.findByRole('button', 
 async function pickDate(label, day) {
   await press(label);
   fireEvent(
-    screen.UNSAFE_getByProps({ testID: 'picker', is24Hour: true }),
+    screen.UNSAFE_getByType('DateTimePicker'),
     'valueChange',
     {},
     new Date(2027, 5, day, 23, 30),

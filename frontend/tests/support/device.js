@@ -11,6 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('./fakeBottomSheet.js') }));
 jest.mock('expo-constants', () => ({
   __esModule: true,

@@ -60,7 +60,6 @@ export function PickerField({ mode, value, onChange, min, clearable, label, erro
       </FieldFrame>
       {open && (
         <DateTimePicker
-          testID="picker"
           mode={mode}
           display={inPage ? 'spinner' : 'default'}
           is24Hour

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import axe from 'axe-core';
+
+// Screens further back in the stack stay in the document, so these look only at what is visible.
+// `scope` is a page or a locator. A string must match whole; a RegExp may match a part.
+
+export const text = (scope, words) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
+
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+/** The sheet or the question that is on top. */
+export const dialog = (page) => page.getByRole('dialog').last();
+
+export const press = (scope, name) => button(scope, name).click();
+
+export const see = (scope, words) => text(scope, words).first().waitFor();
+
+export const seeNo = (scope, words) => text(scope, words).first().waitFor({ state: 'detached' });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Resolves once the service worker holds the whole app, which can then start offline. */
+export const readyForOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** Saves e2e/screenshots/NAME.png. */
+export const screenshot = (page, name) =>
+  page.screenshot({ path: join(import.meta.dirname, '../screenshots', `${name}.png`) });
+
+/** Fails on a serious or critical finding of axe-core. */
+export async function assertAccessible(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate("axe.run({ resultTypes: ['violations'] })");
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+  assert.deepEqual(findings, []);
+}
