@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { applyEdit } from '#domain/program/edit.js';
 import { editSchema } from '#domain/program/editSchemas.js';
-import { editFrom, editSeeds } from '#domain/tests/program/drafts.js';
+import { editFrom, editSeeds } from '#domain/tests/program/randomEdit.js';
 import { assertRefused } from './support/client.js';
 import { PLACES } from './support/demoRegion.js';
 import { createRally, draftOf, planDay, sendEdit } from './support/program.js';

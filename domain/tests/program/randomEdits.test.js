@@ -6,7 +6,8 @@ import { publishedCopy } from '../../program/publishing.js';
 import { routingInputs } from '../../program/stageRoutes.js';
 import { stopContent } from '../../program/stages.js';
 import { undoOf } from '../../program/undo.js';
-import { draftOf, edit, editFrom, editSeeds, lineThrough, routed } from './drafts.js';
+import { draftOf, edit, lineThrough, routed } from './drafts.js';
+import { editFrom, editSeeds } from './randomEdit.js';
 
 /** Calls `check(before, change, after)` along random histories in which routes are often updated. */
 function alongRandomEdits(check) {

@@ -1,0 +1,122 @@
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+import { at, edit, routed, stop } from '@rally-roadbook/domain/tests/program/drafts.js';
+import { screen, userEvent, within } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
+import * as Linking from 'expo-linking';
+import { RoadbookScreen } from '../src/screens/RoadbookScreen.js';
+import { setUnits } from '../src/stores/preferencesStore.js';
+import { server } from './support/fakeServer.js';
+import { aDraft, aPublished, serveDraft } from './support/program.js';
+import { aRally, deliver, renderScreen } from './support/render.js';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+const PROGRAM = 'GET /rallies/rally1/program';
+const details = { nights: 2, phone: '+376 736 100' };
+const tour = () =>
+  aDraft(
+    [
+      stop('Square', 0, { type: 'start', plannedTime: '09:00' }),
+      stop('Inn', 10, { type: 'meal', stayMin: 60, note: 'Table for 12' }),
+      stop('Coma', 20, { type: 'hotel', details }),
+    ],
+    [],
+  );
+const shapeFirstStage = {
+  type: 'shapeStage',
+  dayId: 'd-0',
+  stageId: 'Square_Inn',
+  waypoints: [at(5, 3)],
+};
+
+const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+function readAsParticipant(program) {
+  server.on(PROGRAM, program);
+  return renderScreen(RoadbookScreen, { rally: aRally({ role: 'participant' }) });
+}
+
+async function readAsEditor(draft) {
+  const served = serveDraft(draft);
+  await renderScreen(RoadbookScreen, { rally: aRally({ status: 'draft', publishedVersion: 0 }) });
+  return served;
+}
+
+beforeEach(() => setUnits('km'));
+
+test('a day is a timeline with totals, departures, notes and a phone number that dials', async () => {
+  const { actions } = await readAsParticipant(aPublished(tour()));
+  expect(await screen.findByTestId('day-total')).toHaveTextContent('18.0 km · 1 h 00 min');
+  expect(screen.getByTestId('roadbook-stage-1')).toHaveTextContent(
+    /Inn to Coma.*Depart about 10:30/,
+  );
+  expect(screen.getByText('Table for 12')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit program')).toBeNull();
+
+  await press(/376 736 100/, 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+376736100');
+  await userEvent.press(screen.getByTestId('roadbook-stage-0'));
+  expect(actions.at(-1).payload).toMatchObject({
+    name: 'StageDetail',
+    params: { stageId: 'Square_Inn' },
+  });
+});
+
+test("the second night shows tonight's hotel, which was entered once", async () => {
+  await readAsParticipant(aPublished(tour()));
+  await press(/Day 2/, 'tab');
+  expect(within(screen.getByTestId('tonights-hotel')).getByText('Night 2 of 2')).toBeOnTheScreen();
+});
+
+test('during the rally it opens on today', async () => {
+  const program = aPublished(tour());
+  program.days[1].date = format(new Date(), 'yyyy-MM-dd');
+  await readAsParticipant(program);
+  expect(await screen.findByRole('tab', { name: /Day 2.*Today/ })).toBeSelected();
+});
+
+test('before the first publish a participant reads that', async () => {
+  await readAsParticipant(new Refusal('not_published'));
+  expect(await screen.findByText('The program is not published yet')).toBeOnTheScreen();
+});
+
+test('a new version arrives live and names the days that changed', async () => {
+  const first = aPublished(tour());
+  await readAsParticipant(first);
+  await screen.findByTestId('day-total');
+  server.on(PROGRAM, aPublished(routed(edit(tour(), shapeFirstStage)), first));
+  await deliver({ type: 'published', rallyId: 'rally1', version: 2 });
+  expect(await screen.findByText('Day 1 has changed.')).toBeOnTheScreen();
+  await press('Got it');
+  expect(screen.queryByText('Updated')).toBeNull();
+});
+
+test('an editor sees why a stage is stale, and cannot publish until it is updated', async () => {
+  const served = await readAsEditor(edit(tour(), shapeFirstStage));
+  expect(await screen.findByText('Waypoints changed by Ana')).toBeOnTheScreen();
+  expect(screen.getByTestId('day-total')).toHaveTextContent(/incomplete/);
+
+  await press('Publish');
+  expect(await screen.findByRole('button', { name: 'Publish version 1' })).toBeDisabled();
+  await userEvent.press(screen.getAllByRole('button', { name: 'Update 1 route' }).at(-1));
+  server.on('POST /rallies/rally1/publish', { version: 1 });
+  await screen.findByRole('button', { name: 'Publish version 1', disabled: false });
+  await press('Publish version 1');
+  expect(await screen.findByText('Version 1 is published')).toBeOnTheScreen();
+  expect(server.bodiesOf('POST /rallies/rally1/publish')).toEqual([
+    { draftVersion: served.draft.draftVersion },
+  ]);
+});
+
+test('a stage with no route says why, and without a connection the button says that', async () => {
+  await readAsEditor(edit(tour(), shapeFirstStage));
+  const stages = [{ stageId: 'Square_Inn', explanation: 'Waypoint 1 has no road near it.' }];
+  server.on('POST /days/d-0/generate', new Refusal('no_route', { stages }));
+  await press('Update 1 route');
+  expect(await screen.findByText('Waypoint 1 has no road near it.')).toBeOnTheScreen();
+
+  server.off('POST /days/d-0/generate');
+  await press('Update 1 route');
+  expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeOnTheScreen();
+});
