@@ -33,6 +33,12 @@ const WAY_OUT_OF = { pending: 'withdraw', declined: 'dismiss' };
 export const actionFor = ({ role, status }, target) =>
   BY_ROLE[role] ?? BY_STATUS[status] ?? WAY_OUT_OF[target.status] ?? 'leave';
 
+/** The request that stands for `action`. */
+export function changeFor(action) {
+  const { status, role } = MEMBER_ACTIONS[action].sets;
+  return status ? { status } : { role };
+}
+
 /** The reason code that stops `actor` from doing this to `target`, or null. Both are memberships. */
 export function objectionTo(action, actor, target) {
   const { right, from } = MEMBER_ACTIONS[action];

@@ -1,0 +1,30 @@
+import { ROLES } from './permissions.js';
+
+export const ROLE_NAMES = { owner: 'Organizer', admin: 'Admin', participant: 'Participant' };
+
+const collator = new Intl.Collator();
+
+const folded = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** Those whose name holds every word of `query`, whatever the case, accents and order. */
+export function findByName(people, query) {
+  const words = folded(query).split(/\s+/);
+  return people.filter(({ displayName }) => {
+    const name = folded(displayName);
+    return words.every((word) => name.includes(word));
+  });
+}
+
+export const approvedByName = (memberships) =>
+  memberships
+    .filter(({ status }) => status === 'approved')
+    .sort((one, other) => collator.compare(one.displayName, other.displayName));
+
+export const requestsAmong = (memberships) =>
+  memberships.filter(({ status }) => status === 'pending');
+
+/** `[{role, members}]`, from the owner down, without the roles that nobody has. */
+export const groupByRole = (members) =>
+  ROLES.map((role) => ({ role, members: members.filter((member) => member.role === role) })).filter(
+    (group) => group.members.length > 0,
+  );

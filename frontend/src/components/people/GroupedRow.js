@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/index.js';
+
+/** One slice of a card, for a list too long to draw as a single card. */
+export function GroupedRow({ first, last, children }) {
+  const styles = useStyles();
+  return <View style={[styles.row, first && styles.first, last && styles.last]}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  row: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+}));

@@ -1,0 +1,35 @@
+import { makeStyles } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
+import { Notice } from '../ui/Notice.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { Text } from '../ui/Text.js';
+import { copy } from './inviteActions.js';
+import { QrCode } from './QrCode.js';
+
+const THIS_COMPUTER = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
+
+/** The join link, to scan or to copy. */
+export function JoinLink({ link, qrSize }) {
+  const styles = useStyles();
+  return (
+    <>
+      <QrCode text={link} label="QR code of the join link" size={qrSize} />
+      <Row style={styles.box}>
+        <Text selectable variant="small" style={styles.link}>
+          {link}
+        </Text>
+        <RoundButton icon="link" label="Copy link" onPress={() => copy(link, 'Link copied.')} />
+      </Row>
+      {THIS_COMPUTER.test(link) && (
+        <Notice tone="warning">
+          This link opens only on this computer, until the server is given a public address.
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  box: { paddingLeft: space.lg, borderRadius: radius.md, backgroundColor: colors.well },
+  link: { flex: 1, paddingVertical: space.sm },
+}));

@@ -1,0 +1,44 @@
+import { objectionTo } from '@rally-roadbook/domain/membership.js';
+import { useNavigation } from '@react-navigation/native';
+import { confirm } from '../../stores/dialogStore.js';
+import { leaveRally } from '../../stores/membersStore.js';
+import { toast } from '../../stores/toastStore.js';
+import { ActionRow } from '../ui/ActionRow.js';
+
+export function LeaveRallyRow({ rally }) {
+  const navigation = useNavigation();
+  const mustTransfer = objectionTo('leave', rally.membership, rally.membership) !== null;
+
+  async function explainTransfer() {
+    const goOn = await confirm({
+      title: 'Transfer ownership first',
+      message:
+        'A rally always has an organizer. In People, open the member who takes over and choose Transfer ownership. Then you can leave.',
+      confirmLabel: 'Go to People',
+    });
+    if (goOn) navigation.popTo('Rally', { rallyId: rally.id, screen: 'People' });
+  }
+
+  async function leave() {
+    const sure = await confirm({
+      title: `Leave “${rally.name}”?`,
+      message:
+        'You lose its roadbook, chat and photos, and your transfer trip is deleted. To come back you need a code and a new approval.',
+      confirmLabel: 'Leave rally',
+      destructive: true,
+    });
+    if (!sure) return;
+    await leaveRally(rally);
+    navigation.popTo('MyRallies');
+    toast(`You left “${rally.name}”.`);
+  }
+
+  return (
+    <ActionRow
+      danger
+      icon="door-open"
+      title="Leave rally"
+      onPress={mustTransfer ? explainTransfer : leave}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { dialLink } from '@rally-roadbook/domain/links.js';
+import { ROLE_NAMES } from '@rally-roadbook/domain/memberList.js';
+import { mayDo } from '@rally-roadbook/domain/membership.js';
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
+import { Row } from '../layout/Row.js';
+import { Stack } from '../layout/Stack.js';
+import { ActionRow } from '../ui/ActionRow.js';
+import { Avatar } from '../ui/Avatar.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Pill } from '../ui/Pill.js';
+import { RowGroup } from '../ui/RowGroup.js';
+import { Sheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
+import { ConfirmAction } from './ConfirmAction.js';
+import { ACTION_WORDS } from './memberActions.js';
+
+const ROLE_LOOKS = {
+  owner: { icon: 'crown', tone: 'accent', about: 'Runs this rally.' },
+  admin: { icon: 'user-shield', tone: 'info', about: 'Helps the organizer run this rally.' },
+  participant: { icon: 'car-side', tone: 'neutral', about: 'Drives along in this rally.' },
+};
+
+function Portrait({ member: { displayName, photoUrl, role } }) {
+  const { about, ...look } = ROLE_LOOKS[role];
+  return (
+    <Row gap="lg">
+      <Avatar name={displayName} photoUrl={photoUrl} size={88} />
+      <Stack gap="sm" style={{ flex: 1 }}>
+        <Pill label={ROLE_NAMES[role]} {...look} />
+        <Text variant="small" color="textSoft">
+          {about}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+/** A member, the ways to reach them, and whatever the viewer's role may do to them. */
+export function MemberSheet({ rally, member, invite, onClose }) {
+  const [chosen, setChosen] = useState(null);
+  const actions = Object.keys(ACTION_WORDS).filter((one) => mayDo(one, rally.membership, member));
+  const isSelf = member.id === rally.membership.id;
+
+  // Another editor may meanwhile have done what was chosen here.
+  if (actions.includes(chosen)) {
+    return (
+      <Sheet title={ACTION_WORDS[chosen].question(member.displayName)} onClose={onClose}>
+        <ConfirmAction
+          {...{ rally, member, invite }}
+          action={chosen}
+          onDone={onClose}
+          onCancel={() => setChosen(null)}
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title={member.displayName} onClose={onClose}>
+      <Portrait member={member} />
+      {!isSelf && !!member.phone && (
+        <RowGroup>
+          <ActionRow
+            icon="phone"
+            title="Call"
+            subtitle={member.phone}
+            onPress={() => openURL(dialLink(member.phone))}
+          />
+        </RowGroup>
+      )}
+      {actions.length > 0 && (
+        <RowGroup>
+          {actions.map((action) => {
+            const { icon, label, hint, destructive } = ACTION_WORDS[action];
+            return (
+              <ListRow
+                key={action}
+                icon={icon}
+                title={label}
+                subtitle={hint}
+                danger={destructive}
+                onPress={() => setChosen(action)}
+              />
+            );
+          })}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

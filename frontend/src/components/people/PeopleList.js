@@ -1,0 +1,114 @@
+import { groupByRole, ROLE_NAMES } from '@rally-roadbook/domain/memberList.js';
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { EmptyState } from '../layout/EmptyState.js';
+import { Row } from '../layout/Row.js';
+import { Stack } from '../layout/Stack.js';
+import { Avatar } from '../ui/Avatar.js';
+import { Button } from '../ui/Button.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Text } from '../ui/Text.js';
+import { GroupedRow } from './GroupedRow.js';
+import { RequestRow } from './RequestRow.js';
+
+const titleOf = (role, count) =>
+  role === 'owner' ? ROLE_NAMES.owner : `${ROLE_NAMES[role]}s (${count})`;
+
+const section = (id, title, kind, people) => [
+  { kind: 'heading', id, title },
+  ...people.map((person, index) => ({
+    kind,
+    id: `${kind} ${person.id}`,
+    person,
+    first: index === 0,
+    last: index === people.length - 1,
+  })),
+];
+
+const itemsOf = (requests, members) => [
+  ...(requests.length > 0
+    ? section('requests', `Requests (${requests.length})`, 'request', requests)
+    : []),
+  ...groupByRole(members).flatMap((group) =>
+    section(group.role, titleOf(group.role, group.members.length), 'member', group.members),
+  ),
+];
+
+function SelectAll({ queue: { shown, isSelected, select } }) {
+  const all = shown.every(isSelected);
+  return (
+    <Button
+      compact
+      kind="quiet"
+      label={all ? 'Select none' : 'Select all'}
+      onPress={() => select(shown, !all)}
+    />
+  );
+}
+
+function MemberRow({ member, isSelf, onOpen }) {
+  const { displayName, photoUrl, phone } = member;
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} photoUrl={photoUrl} />}
+      title={isSelf ? `${displayName} (you)` : displayName}
+      subtitle={phone}
+      onPress={() => onOpen(member)}
+    />
+  );
+}
+
+/** The requests, then the members by role. Its children scroll along above them. */
+export function PeopleList({ rally, members, queue, clearance, onOpen, children }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+
+  function renderItem({ item: { kind, id, title, person, first, last } }) {
+    if (kind === 'heading') {
+      return (
+        <Row spread wrap style={styles.heading}>
+          <Text variant="label" color="label" heading={2}>
+            {title}
+          </Text>
+          {id === 'requests' && queue.shown.length > 1 && <SelectAll queue={queue} />}
+        </Row>
+      );
+    }
+    return (
+      <GroupedRow first={first} last={last}>
+        {kind === 'request' ? (
+          <RequestRow request={person} queue={queue} />
+        ) : (
+          <MemberRow member={person} isSelf={person.id === rally.membership.id} onOpen={onOpen} />
+        )}
+      </GroupedRow>
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={itemsOf(queue.shown, members)}
+        renderItem={renderItem}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ padding: space.lg, paddingBottom: clearance + space.xl }}
+        ListHeaderComponent={<Stack gap="lg">{children}</Stack>}
+        ListEmptyComponent={
+          <EmptyState
+            title="Nobody by that name"
+            message="Check the spelling, or type less of it."
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  list: { flex: 1 },
+  heading: { minHeight: size.target, marginTop: space.sm },
+}));

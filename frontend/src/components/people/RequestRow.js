@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
+import { Avatar } from '../ui/Avatar.js';
+import { Button } from '../ui/Button.js';
+import { Pill } from '../ui/Pill.js';
+import { Text } from '../ui/Text.js';
+import { formatMoment } from './formatMoment.js';
+import { TickRow } from './TickRow.js';
+
+const EARLIER = {
+  declined: { label: 'Declined earlier', icon: 'circle-xmark', tone: 'warning' },
+  removed: { label: 'Removed earlier', icon: 'user-xmark', tone: 'danger' },
+  left: { label: 'Left earlier', icon: 'door-open', tone: 'neutral' },
+};
+
+export function RequestRow({ request, queue }) {
+  const styles = useStyles();
+  const { displayName, photoUrl, phone, requestedAt, earlierStatus } = request;
+  const decision = (action, label) => ({
+    compact: true,
+    label,
+    'aria-label': `${label} ${displayName}`,
+    style: styles.button,
+    onPress: () => queue.decide(action, [request]),
+  });
+
+  return (
+    <Row wrap gap="md" style={styles.row}>
+      <TickRow
+        checked={queue.isSelected(request)}
+        onChange={(ticked) => queue.select([request], ticked)}
+        style={styles.person}
+      >
+        <Avatar name={displayName} photoUrl={photoUrl} size={48} />
+        <View style={styles.words}>
+          <Text variant="strong">{displayName}</Text>
+          <Text variant="small" color="textSoft">
+            Asked {formatMoment(requestedAt)}
+          </Text>
+          {!!phone && (
+            <Text variant="small" color="textSoft">
+              {phone}
+            </Text>
+          )}
+          {!!earlierStatus && <Pill {...EARLIER[earlierStatus]} style={styles.mark} />}
+        </View>
+      </TickRow>
+      {/* The list reuses rows, and a busy button must not pass to the next person. */}
+      <Row key={request.id} wrap style={styles.buttons}>
+        <Button kind="secondary" {...decision('decline', 'Decline')} />
+        <Button icon="check" {...decision('approve', 'Approve')} />
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // Beside the buttons it takes the spare room. On a phone they wrap, and each fills a line.
+  person: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
+  words: { flex: 1 },
+  mark: { marginTop: space.xs },
+  buttons: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1 },
+}));

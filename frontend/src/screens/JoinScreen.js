@@ -1,0 +1,68 @@
+import { CODE_LENGTH, isCode, tidyCode } from '@rally-roadbook/domain/inviteCodes.js';
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+import { useEffect, useEffectEvent } from 'react';
+import * as z from 'zod';
+import { Page } from '../components/layout/Page.js';
+import { CodeField } from '../components/people/CodeField.js';
+import { Card } from '../components/ui/Card.js';
+import { FormField } from '../components/ui/FormField.js';
+import { SubmitButton } from '../components/ui/SubmitButton.js';
+import { Text } from '../components/ui/Text.js';
+import { useSavingForm } from '../hooks/useSavingForm.js';
+import { clearLinkFragment, useLinkFragment } from '../stores/linkStore.js';
+import { joinRally } from '../stores/membersStore.js';
+
+// What cannot be a code is refused here, so that it does not use up one of the allowed guesses.
+const schema = z.object({
+  code: z
+    .string()
+    .transform(tidyCode)
+    .refine(Boolean, 'Enter the code from your invitation.')
+    .refine(isCode, new Refusal('code_not_valid').message),
+});
+
+export function JoinScreen({ navigation }) {
+  const linkedCode = useLinkFragment();
+  const form = useSavingForm({
+    schema,
+    defaultValues: { code: '' },
+    fieldOf: { code_not_valid: 'code' },
+    async save({ code }) {
+      const rally = await joinRally(code);
+      navigation.replace('Rally', { rallyId: rally.id });
+    },
+  });
+
+  const followLink = useEffectEvent((code) => {
+    clearLinkFragment();
+    form.setValue('code', code);
+    form.submit();
+  });
+  useEffect(() => {
+    if (linkedCode) followLink(linkedCode);
+  }, [linkedCode]);
+
+  return (
+    <Page title="Join with code" width="form">
+      <Card>
+        <Text>Enter the code that the organizer gave you, or paste the link.</Text>
+        <FormField
+          control={form.control}
+          name="code"
+          as={CodeField}
+          autoFocus={!linkedCode}
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} icon="paper-plane" label="Ask to join" />
+        <Text variant="small" color="textSoft">
+          A code has {CODE_LENGTH} letters and digits, never O, I, 0 or 1. If yours does not work,
+          ask the organizer for the current one.
+        </Text>
+      </Card>
+      <Text variant="small" color="textSoft" center>
+        The organizer and admins will see your name, photo and phone number. You see the rally once
+        they approve you.
+      </Text>
+    </Page>
+  );
+}
