@@ -26,9 +26,13 @@ function sourceHash() {
 
 const wanted = sourceHash();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== wanted) {
-  npmStep('Building the web app. This takes about a minute.', ['run', 'build', '-w', 'frontend'], {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-  });
+  npmStep(
+    'Building the web app. This takes about a minute.',
+    ['run', 'build:web', '-w', 'frontend'],
+    {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
+  );
   writeFileSync(STAMP, wanted);
 }

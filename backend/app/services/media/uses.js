@@ -35,9 +35,14 @@ const profilePhoto = (db, userId, url) =>
     .innerJoin('memberships', 'memberships.userId', 'users.id')
     .where('users.photoUrl', '=', url)
     .where((eb) =>
-      eb('memberships.rallyId', 'in', ralliesWhere(db, userId, 'seeMembers'))
-        .and('memberships.status', 'not in', ['pending', 'declined'])
-        .or('memberships.rallyId', 'in', ralliesWhere(db, userId, 'decideRequests')),
+      eb.or([
+        eb('memberships.rallyId', 'in', ralliesWhere(db, userId, 'decideRequests')),
+        eb('memberships.rallyId', 'in', ralliesWhere(db, userId, 'seeMembers')).and(
+          'memberships.status',
+          'not in',
+          ['pending', 'declined'],
+        ),
+      ]),
     );
 
 const cover = (db, userId, url) =>
