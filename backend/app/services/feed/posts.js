@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { canDeletePost } from '#domain/posts.js';
+import { Refusal } from '#domain/refusal.js';
+import { lockRally, requireRight } from '../access.js';
+import { discardPhotos } from '../media/cleanup.js';
+import { attachPhoto } from '../media/photos.js';
+import { readPublished } from '../program/published.js';
+
+// The author's fields are null once the account is deleted.
+const postsOf = (db, rallyId) =>
+  db
+    .selectFrom('posts')
+    .leftJoin('users', 'users.id', 'posts.authorId')
+    .select(['posts.id', 'rallyId', 'seq', 'text', 'posts.photoUrl', 'stopId', 'stopName'])
+    .select(['authorId', 'displayName as authorName', 'users.photoUrl as authorPhotoUrl'])
+    .select('posts.createdAt')
+    .where('rallyId', '=', rallyId);
+
+/** Newest first. `before` is the `seq` of the oldest post that the caller has. */
+export async function listPosts({ db }, userId, rallyId, { before, limit }) {
+  await requireRight(db, userId, rallyId, 'talk');
+  return postsOf(db, rallyId)
+    .$if(before !== undefined, (query) => query.where('seq', '<', before))
+    .orderBy('seq', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+async function publishedStopName(trx, rallyId, stopId) {
+  const program = await readPublished({ db: trx }, rallyId);
+  const stop = program?.days.flatMap(({ stops }) => stops).find(({ id }) => id === stopId);
+  if (!stop) throw new Refusal('stop_not_published');
+  return stop.name;
+}
+
+/** Sent again with the same `clientId`, a post is stored once. */
+export function addPost(ctx, userId, rallyId, { text, photoUrl, stopId, clientId }) {
+  return ctx.write(async (trx, emit) => {
+    await lockRally(trx, rallyId);
+    await requireRight(trx, userId, rallyId, 'talk');
+    if (!text && !photoUrl) throw new Refusal('empty_post');
+    const own = postsOf(trx, rallyId).where('authorId', '=', userId);
+    const stored = clientId && (await own.where('clientId', '=', clientId).executeTakeFirst());
+    if (stored) return stored;
+
+    await attachPhoto(trx, userId, photoUrl);
+    const { lastSeq } = await trx
+      .selectFrom('posts')
+      .select((eb) => eb.fn.max('seq').as('lastSeq'))
+      .where('rallyId', '=', rallyId)
+      .executeTakeFirst();
+    const id = randomUUID();
+    await trx
+      .insertInto('posts')
+      .values({
+        id,
+        rallyId,
+        seq: (lastSeq ?? 0) + 1,
+        authorId: userId,
+        clientId,
+        text: text || null,
+        photoUrl,
+        stopId,
+        stopName: stopId && (await publishedStopName(trx, rallyId, stopId)),
+        createdAt: ctx.now().toISOString(),
+      })
+      .execute();
+
+    const post = await own.where('posts.id', '=', id).executeTakeFirst();
+    emit({ rallyId, right: 'talk' }, { type: 'post', ...post });
+    return post;
+  });
+}
+
+export async function deletePost(ctx, userId, postId) {
+  const photoUrl = await ctx.write(async (trx, emit) => {
+    const post = await trx
+      .selectFrom('posts')
+      .select(['rallyId', 'authorId', 'photoUrl'])
+      .where('id', '=', postId)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+    const { rallyId } = post;
+    await lockRally(trx, rallyId);
+    const membership = await requireRight(trx, userId, rallyId, 'talk');
+    if (!canDeletePost(membership, userId, post)) throw new Refusal('not_allowed');
+
+    await trx.deleteFrom('posts').where('id', '=', postId).execute();
+    emit({ rallyId, right: 'talk' }, { type: 'post_deleted', rallyId, id: postId });
+    return post.photoUrl;
+  });
+  await discardPhotos(ctx, [photoUrl]);
+}

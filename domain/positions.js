@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { latitude, longitude } from './fields.js';
+
+const MINUTE_MS = 60_000;
+
+export const SEND_EVERY_MS = 30_000;
+/** Two positions sent 30 s apart may arrive this much closer together. */
+export const SEND_JITTER_MS = 5000;
+export const GREY_AFTER_MS = 10 * MINUTE_MS;
+export const GONE_AFTER_MS = 120 * MINUTE_MS;
+
+export const fixSchema = z.object({
+  lat: latitude,
+  lon: longitude,
+  // Phones report -1 when they stand still.
+  heading: z
+    .number('The heading must be a number of degrees, or null.')
+    .max(360, 'The heading can be at most 360 degrees.')
+    .transform((degrees) => (degrees < 0 ? null : degrees))
+    .nullish(),
+  fixedAt: z.iso.datetime({ offset: true, error: 'fixedAt must be an ISO instant.' }).optional(),
+});
+
+/** How a position of this age is shown: "fresh", "greyed" or "gone". */
+export function freshness(ageMs) {
+  if (ageMs > GONE_AFTER_MS) return 'gone';
+  return ageMs > GREY_AFTER_MS ? 'greyed' : 'fresh';
+}

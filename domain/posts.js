@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import { id, longText, photoUrl } from './fields.js';
+import { can } from './permissions.js';
+
+export const POSTS_PER_PAGE = 20;
+export const MOST_POSTS_PER_PAGE = 200;
+
+export const postSchema = z.object({
+  text: longText('An update').nullish(),
+  photoUrl: photoUrl.nullish(),
+  stopId: id.nullish(),
+  clientId: id.optional(),
+});
+
+export const canDeletePost = (membership, userId, post) =>
+  can(membership, post.authorId === userId ? 'talk' : 'deleteAnyPost');
