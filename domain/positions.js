@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { latitude, longitude } from './fields.js';
+import { formatDuration } from './format.js';
 
 const MINUTE_MS = 60_000;
 
@@ -25,4 +26,10 @@ export const fixSchema = z.object({
 export function freshness(ageMs) {
   if (ageMs > GONE_AFTER_MS) return 'gone';
   return ageMs > GREY_AFTER_MS ? 'greyed' : 'fresh';
+}
+
+/** "just now", "3 min ago" or "1 h 05 min ago". */
+export function formatAge(ageMs) {
+  const minutes = Math.floor(ageMs / MINUTE_MS);
+  return minutes < 1 ? 'just now' : `${formatDuration(minutes * 60)} ago`;
 }

@@ -1,0 +1,63 @@
+import { HOW_TO_ALLOW, openLocationSettings } from '../../services/deviceLocation';
+import { useOnline } from '../../stores/connectionStore.js';
+import { useRally } from '../../stores/ralliesStore.js';
+import {
+  dismissDenial,
+  startSharing,
+  stopSharing,
+  useLocationDenied,
+  useSharing,
+} from '../../stores/sharingStore.js';
+import { toastError } from '../../stores/toastStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { Card } from '../ui/Card.js';
+import { Notice } from '../ui/Notice.js';
+import { Toggle } from '../ui/Toggle.js';
+
+const HINTS = {
+  off: 'Only this rally’s members will see it',
+  locating: 'Waiting for a position from this device…',
+  on: 'This rally’s members see where you are',
+  elsewhere: 'Shared from another of your devices',
+  offline: 'No connection, so nothing is being sent',
+  finished: 'Ended when the rally finished',
+};
+
+const DENIAL_ACTION = openLocationSettings
+  ? {
+      label: 'Open settings',
+      icon: 'gear',
+      onPress: () => openLocationSettings().then(dismissDenial),
+    }
+  : { label: 'Got it', onPress: dismissDenial };
+
+/** The switch for sharing one's location in a rally, as a card that floats over its map. */
+export function SharingControl({ rallyId }) {
+  const styles = useStyles();
+  const sharing = useSharing(rallyId);
+  const denied = useLocationDenied();
+  const online = useOnline();
+  const finished = useRally(rallyId)?.status === 'finished';
+  const unsent = !online && ['locating', 'on'].includes(sharing);
+
+  return (
+    <Card style={styles.card}>
+      {denied && (
+        <Notice tone="warning" title="Location is not allowed" action={DENIAL_ACTION}>
+          {HOW_TO_ALLOW}
+        </Notice>
+      )}
+      <Toggle
+        label="Share my location"
+        hint={HINTS[finished ? 'finished' : unsent ? 'offline' : sharing]}
+        value={sharing !== 'off' && !finished}
+        disabled={finished}
+        onChange={(on) => (on ? startSharing : stopSharing)(rallyId).catch(toastError)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ shadow, space }) => ({
+  card: { paddingVertical: space.md, ...shadow.floating },
+}));
