@@ -1,0 +1,63 @@
+import { formatDay, formatDistance, formatDuration } from '@rally-roadbook/domain/format.js';
+import { endsOf } from '@rally-roadbook/domain/transferTrips.js';
+import { View } from 'react-native';
+import { useUnits } from '../../stores/preferencesStore.js';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { OpenInNavigation } from '../driving/OpenInNavigation.js';
+import { Row } from '../layout/Row.js';
+import { Card } from '../ui/Card.js';
+import { IconDisc } from '../ui/IconDisc.js';
+import { Text } from '../ui/Text.js';
+
+const LOOKS = {
+  to: { title: 'To the event', icon: 'car-side', colorIndex: 0 },
+  from: { title: 'From the event', icon: 'house', colorIndex: 1 },
+};
+
+export const legColor = ({ dayColors }, leg) => dayColors[LOOKS[leg.direction].colorIndex];
+
+function when({ direction, date, stop }) {
+  const day = [formatDay(date), stop.plannedTime].filter(Boolean).join(', ');
+  return `${direction === 'to' ? 'First' : 'Last'} stop: ${day}`;
+}
+
+function Figure({ label, value }) {
+  return (
+    <View>
+      <Text variant="figure">{value}</Text>
+      <Text variant="small" color="textSoft">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function LegCard({ leg, origin }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const units = useUnits();
+  const { title, icon } = LOOKS[leg.direction];
+  const [from, to] = endsOf(leg, origin);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc icon={icon} color={legColor(theme, leg)} />
+        <View style={styles.words}>
+          <Text variant="label" color="label" heading={2}>
+            {title}
+          </Text>
+          <Text variant="subheading">{`${from.name} to ${to.name}`}</Text>
+        </View>
+      </Row>
+      <Row gap="xxl" wrap>
+        <Figure label="Distance" value={formatDistance(leg.distanceM, units)} />
+        <Figure label="Driving time" value={formatDuration(leg.durationS)} />
+      </Row>
+      <Text color="textSoft">{when(leg)}</Text>
+      <OpenInNavigation points={[from, to]} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(() => ({ words: { flex: 1 } }));

@@ -1,0 +1,37 @@
+import { originOf } from '@rally-roadbook/domain/transferTrips.js';
+import { confirm } from '../../stores/dialogStore.js';
+import { deleteTransferTrip } from '../../stores/transferTripStore.js';
+import { Stack } from '../layout/Stack.js';
+import { ActionRow } from '../ui/ActionRow.js';
+import { RowGroup } from '../ui/RowGroup.js';
+import { LegCard } from './LegCard.js';
+import { TripFailure } from './TripFailure.js';
+
+export function TripSummary({ rallyId, trip, onChange }) {
+  async function remove() {
+    const sure = await confirm({
+      title: 'Delete your transfer trip?',
+      message: `${trip.originName} and the route are erased. You can plan a new trip at any time.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (sure) await deleteTransferTrip(rallyId);
+  }
+
+  return (
+    <Stack gap="lg">
+      {trip.failure && (
+        <TripFailure failure={trip.failure}>
+          The program has changed, and this is still the route from before.
+        </TripFailure>
+      )}
+      {trip.legs.map((leg) => (
+        <LegCard key={leg.direction} leg={leg} origin={originOf(trip)} />
+      ))}
+      <RowGroup>
+        <ActionRow icon="pen" title="Change trip" onPress={onChange} />
+        <ActionRow icon="trash-can" title="Delete trip" danger onPress={remove} />
+      </RowGroup>
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import { legsToPlan } from '@rally-roadbook/domain/transferTrips.js';
+import { EmptyState } from '../components/layout/EmptyState.js';
+import { Page } from '../components/layout/Page.js';
+import { ResourceView } from '../components/layout/ResourceView.js';
+import { TransferTrip } from '../components/transfer/TransferTrip.js';
+import { usePublishedProgram } from '../hooks/usePublishedProgram.js';
+import { useTransferTrip } from '../hooks/useTransferTrip.js';
+
+export function TransferTripScreen({ rally }) {
+  const trip = useTransferTrip(rally.id);
+  const published = usePublishedProgram(rally.id);
+
+  function draw(program) {
+    if (trip.data || (program && legsToPlan(program, 'to').length > 0)) {
+      return <TransferTrip rallyId={rally.id} trip={trip.data} program={program} />;
+    }
+    return (
+      <EmptyState
+        icon="car-side"
+        title="Nowhere to drive to yet"
+        message="You can plan your drive there and back once the organizers have published the program with its stops."
+      />
+    );
+  }
+
+  return (
+    <Page title="My transfer trip" subtitle="Only you can see it" scroll={false} width="content">
+      <ResourceView resource={trip}>
+        {() => <ResourceView resource={published}>{draw}</ResourceView>}
+      </ResourceView>
+    </Page>
+  );
+}
