@@ -17,7 +17,11 @@ test('a text, a photo or both are posted, and members get them at once', async (
   const socket = await owner.connect();
   const photoUrl = await uploadPhoto(ben);
   const posted = [];
-  for (const body of [{ text: ' <b>Fog</b> ' }, { photoUrl, text: '' }, { text: 'Sun', photoUrl }]) {
+  for (const body of [
+    { text: ' <b>Fog</b> ' },
+    { photoUrl, text: '' },
+    { text: 'Sun', photoUrl },
+  ]) {
     posted.unshift(await ben.ok.post(feedOf(rally), body));
     assert.deepEqual(await socket.next('post'), { type: 'post', ...posted[0] });
   }

@@ -13,7 +13,8 @@ const HERE = { lat: -34.90123, lon: -56.16456 };
 const THERE = { lat: -34.88, lon: -56.1 };
 
 const ago = (ms) => new Date(server.ctx.now() - ms).toISOString();
-const share = (person, rally, active = true) => person.put(`/rallies/${rally.id}/sharing`, { active });
+const share = (person, rally, active = true) =>
+  person.put(`/rallies/${rally.id}/sharing`, { active });
 const report = (person, rally, fix = HERE) => person.put(`/rallies/${rally.id}/location`, fix);
 const positions = (person, rally) => person.ok.get(`/rallies/${rally.id}/locations`);
 const stored = (rally) =>
@@ -112,7 +113,10 @@ test('a position is taken every 30 s, with 5 s of jitter, and only the latest is
 
   server.setClock(Date.parse(receivedAt) + 25_001);
   assert.equal((await report(ben, rally, THERE)).status, 200);
-  assert.deepEqual((await stored(rally)).map(({ lat }) => lat), [THERE.lat]);
+  assert.deepEqual(
+    (await stored(rally)).map(({ lat }) => lat),
+    [THERE.lat],
+  );
 });
 
 test('of positions that arrive together, one is taken', async () => {
@@ -165,13 +169,17 @@ test('after 2 hours a position is gone from the API, then from the database', as
   assert.deepEqual(await positions(owner, rally), []);
 
   await tidyUp(server.ctx);
-  assert.deepEqual((await stored(rally)).map(({ lat, lon }) => [lat, lon]), [[null, null]]);
+  assert.deepEqual(
+    (await stored(rally)).map(({ lat, lon }) => [lat, lon]),
+    [[null, null]],
+  );
   assert.equal((await report(ben, rally)).status, 200);
 });
 
 const ENDINGS = {
   'switching off': ({ ben, rally }) => share(ben, rally, false),
-  'switching off on another device': async ({ ben, rally }) => share(await otherDevice(ben), rally, false),
+  'switching off on another device': async ({ ben, rally }) =>
+    share(await otherDevice(ben), rally, false),
   'signing out': ({ ben }) => ben.ok.post('/auth/logout'),
   'a password change on another device': async ({ ben }) =>
     (await otherDevice(ben)).ok.put('/me/password', {
@@ -179,7 +187,8 @@ const ENDINGS = {
       newPassword: 'another scenic detour',
     }),
   leaving: ({ ben }) => ben.ok.patch(`/memberships/${ben.membershipId}`, { status: 'left' }),
-  removal: ({ owner, ben }) => owner.ok.patch(`/memberships/${ben.membershipId}`, { status: 'removed' }),
+  removal: ({ owner, ben }) =>
+    owner.ok.patch(`/memberships/${ben.membershipId}`, { status: 'removed' }),
   'deleting the account': ({ ben }) => ben.ok.delete('/me'),
 };
 
@@ -204,7 +213,8 @@ test('a share belongs to the device that last switched it on', async () => {
 });
 
 const FINISHES = {
-  'an editor finishes it': (owner, rally) => owner.ok.patch(`/rallies/${rally.id}`, { finished: true }),
+  'an editor finishes it': (owner, rally) =>
+    owner.ok.patch(`/rallies/${rally.id}`, { finished: true }),
   'its last day is over': () => server.advanceClock(15 * MINUTE),
 };
 
@@ -232,5 +242,8 @@ for (const [when, finish] of Object.entries(FINISHES)) {
 
 test('no position is logged', () => {
   assert.ok(server.logLines.length > 0);
-  assert.deepEqual(server.logLines.filter((line) => line.includes(String(HERE.lat))), []);
+  assert.deepEqual(
+    server.logLines.filter((line) => line.includes(String(HERE.lat))),
+    [],
+  );
 });

@@ -84,7 +84,10 @@ test('when a moved stop cannot be reached, the last good route comes with the re
 test('a plan without a route is refused with its cause, and the trip stays as it was', async () => {
   const { rally, ben } = await rallyWithBen();
   const trip = await ben.ok.put(tripOf(rally), from(cerro));
-  for (const [cause, origin] of Object.entries({ outside_region: PARIS, no_road_near: OPEN_WATER })) {
+  for (const [cause, origin] of Object.entries({
+    outside_region: PARIS,
+    no_road_near: OPEN_WATER,
+  })) {
     const answer = await ben.put(tripOf(rally), from(origin, 'from'));
     assertRefused(answer, 422, 'no_route');
     assert.deepEqual(answer.body.details, { cause, pointName: 'Secretville' });

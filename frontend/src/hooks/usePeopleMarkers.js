@@ -26,7 +26,9 @@ function toMarkers(positions, ownId, now) {
 function reusing(shown, markers) {
   if (dequal(shown, markers)) return shown;
   const byId = new Map(shown.map((marker) => [marker.id, marker]));
-  return markers.map((marker) => (dequal(byId.get(marker.id), marker) ? byId.get(marker.id) : marker));
+  return markers.map((marker) =>
+    dequal(byId.get(marker.id), marker) ? byId.get(marker.id) : marker,
+  );
 }
 
 /** A RallyMap's markers for the members who share their location. They rest while out of sight. */

@@ -1,6 +1,10 @@
 import { useCallback, useEffect } from 'react';
 import { onChange } from '../services/socket.js';
-import { loadTransferTrip, refreshTransferTrip, useTripEntry } from '../stores/transferTripStore.js';
+import {
+  loadTransferTrip,
+  refreshTransferTrip,
+  useTripEntry,
+} from '../stores/transferTripStore.js';
 
 /** The person's own trip, also offline, as `{data, error, refresh}`. `data` is null without one. */
 export function useTransferTrip(rallyId) {

@@ -15,6 +15,7 @@ export const toFix = ({ coords, timestamp }) => ({
 
 /** Sends now or never. In the background a socket may have died unnoticed, so a request is used. */
 export async function sendFix(rallyId, fix) {
-  if (AppState.currentState === 'active' && sendFrame({ type: 'location', rallyId, ...fix })) return;
+  if (AppState.currentState === 'active' && sendFrame({ type: 'location', rallyId, ...fix }))
+    return;
   await api.put(`/rallies/${rallyId}/location`, fix);
 }

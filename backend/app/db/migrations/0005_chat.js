@@ -35,17 +35,4 @@ export async function up(db) {
     .addUniqueConstraint('messages_once', ['sender_id', 'client_id'])
     .execute();
   await addIndex(db, 'messages', ['photo_url']);
-
-  await db.schema
-    .createTable('posts')
-    .addColumn('id', 'text', key)
-    .addColumn('rally_id', 'text', partOf('rallies'))
-    .addColumn('author_id', 'text', pointsTo('users'))
-    .addColumn('text', 'text')
-    .addColumn('photo_url', 'text')
-    .addColumn('stop_id', 'text')
-    .addColumn('created_at', 'text', required)
-    .execute();
-  await addIndex(db, 'posts', ['rally_id', 'created_at']);
-  await addIndex(db, 'posts', ['photo_url']);
 }

@@ -15,7 +15,17 @@ const isShown = ({ fixedAt }, now) => fixedAt && freshness(now - Date.parse(fixe
 // `ageS` lets a device whose clock runs behind still tell an old position from a new one.
 function toPosition({ rallyId, userId, displayName, lat, lon, heading, fixedAt }, now) {
   const ageS = Math.floor((now - Date.parse(fixedAt)) / 1000);
-  return { rallyId, userId, displayName, lat, lon, heading, updatedAt: fixedAt, ageS, active: true };
+  return {
+    rallyId,
+    userId,
+    displayName,
+    lat,
+    lon,
+    heading,
+    updatedAt: fixedAt,
+    ageS,
+    active: true,
+  };
 }
 
 export function listPositions(ctx, userId, rallyId) {

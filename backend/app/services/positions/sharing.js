@@ -37,7 +37,9 @@ export function setSharing(ctx, userId, sessionKey, rallyId, active) {
       await trx
         .insertInto('locationShares')
         .values({ rallyId, userId, sessionKey })
-        .onConflict((conflict) => conflict.columns(['rallyId', 'userId']).doUpdateSet({ sessionKey }))
+        .onConflict((conflict) =>
+          conflict.columns(['rallyId', 'userId']).doUpdateSet({ sessionKey }),
+        )
         .execute();
       emit({ userIds: [userId], rallyId }, { type: 'sharing', rallyId, userId, active });
     } else {
@@ -62,7 +64,10 @@ export async function listOwnShares({ db, now }, userId, sessionKey) {
 
 /** Nobody is shown these any more, so they are not kept either. */
 export async function eraseLapsedPositions({ db, now }) {
-  await db.deleteFrom('locationShares').where('rallyId', 'in', finishedRallies(db, now())).execute();
+  await db
+    .deleteFrom('locationShares')
+    .where('rallyId', 'in', finishedRallies(db, now()))
+    .execute();
   await db
     .updateTable('locationShares')
     .set({ lat: null, lon: null, heading: null, fixedAt: null, receivedAt: null })

@@ -19,7 +19,9 @@ const DIRECTIONS = [
 ];
 
 const describe = ({ direction, stop }) =>
-  direction === 'to' ? `There: to the first stop, ${stop.name}.` : `Back: from the last stop, ${stop.name}.`;
+  direction === 'to'
+    ? `There: to the first stop, ${stop.name}.`
+    : `Back: from the last stop, ${stop.name}.`;
 
 /** Edits `plan`, a `{direction, origin}`, whose unrouted `legs` are given. */
 export function TripPlanner({ rallyId, plan, legs, onChange, onDone, canCancel }) {
@@ -58,7 +60,9 @@ export function TripPlanner({ rallyId, plan, legs, onChange, onDone, canCancel }
         <ListRow
           icon={origin ? 'house' : 'magnifying-glass'}
           title={origin?.name ?? 'Choose your home town'}
-          subtitle={origin ? 'To change it, search or tap the map' : 'Search for it, or tap the map'}
+          subtitle={
+            origin ? 'To change it, search or tap the map' : 'Search for it, or tap the map'
+          }
           onPress={() => setSearching(true)}
         />
       </Card>
