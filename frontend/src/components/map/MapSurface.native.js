@@ -10,10 +10,11 @@ import { PhoneMarker } from './phone/PhoneMarker.js';
 function cameraOf(map) {
   const zoomOf = async () => (await map.getCamera()).zoom;
   return {
-    fit: ([west, south, east, north], edgePadding, animated) =>
+    // The inset is the map's own padding here, which Google adds by itself.
+    fit: ([west, south, east, north], { margin, animated }) =>
       map.fitToCoordinates(
         [toCoordinate({ lat: south, lon: west }), toCoordinate({ lat: north, lon: east })],
-        { edgePadding, animated },
+        { edgePadding: margin, animated },
       ),
     // Google counts zoom in tiles of half the size, so its levels are one higher.
     centerOn: async (point, leastZoom = 0) =>

@@ -63,3 +63,15 @@ export function programLayers(days, theme, options = {}) {
 /** Everything of `days` that a map should have in view. */
 export const pointsOfDays = (days) =>
   days.flatMap((day) => [...day.stops, ...day.stages.flatMap(pointsOf)]);
+
+export const waypointName = (waypoint, index) => waypoint.name || `Waypoint ${index + 1}`;
+
+export const waypointMarker = (waypoint, index, color) => ({
+  id: `waypoint-${index + 1}`,
+  kind: 'waypoint',
+  number: index + 1,
+  lat: waypoint.lat,
+  lon: waypoint.lon,
+  color,
+  label: [`Waypoint ${index + 1}`, waypoint.name].filter(Boolean).join(': '),
+});

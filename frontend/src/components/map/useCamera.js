@@ -14,19 +14,13 @@ export function useCamera({ camera, size, bounds, inset, home, fitKey, fitPoints
   const fittedKey = useRef(null);
   const laidOut = size !== null;
 
-  const padding = {
-    ...MARGIN,
-    top: MARGIN.top + inset.top,
-    bottom: MARGIN.bottom + inset.bottom,
-  };
-
   function fit(animated) {
     const target = boundsOf(fitPoints()) ?? home;
     if (!target) return;
-    // A low map, as on a phone held sideways, has less room than the padding asks for.
-    const squeeze = Math.min(1, (size.height * 0.7) / (padding.top + padding.bottom));
-    const [top, bottom] = [padding.top, padding.bottom].map((side) => Math.round(side * squeeze));
-    camera.fit(target, { ...padding, top, bottom }, animated);
+    // A low map, as on a phone held sideways, has less room than the margins ask for.
+    const most = Math.round(Math.max(0, size.height - inset.top - inset.bottom) / 4);
+    const [top, bottom] = [MARGIN.top, MARGIN.bottom].map((side) => Math.min(side, most));
+    camera.fit(target, { margin: { ...MARGIN, top, bottom }, inset, animated });
     fittedKey.current = { fitKey };
   }
 

@@ -1,5 +1,5 @@
 import { Marker } from '@vis.gl/react-maplibre';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { MARKER_BOX, MarkerFace, spokenName, stackingOf } from '../MarkerFace.js';
 import { toPoint } from './usePointer.js';
 
@@ -15,7 +15,7 @@ const BOX = {
   background: 'none',
 };
 
-export function BrowserMarker({ marker, captioned }) {
+export const BrowserMarker = memo(function BrowserMarker({ marker, captioned }) {
   const { id, onPress, onDragEnd } = marker;
   // While a drag lasts, a render for any other reason must not put the marker back.
   const [draggedTo, setDraggedTo] = useState(null);
@@ -60,4 +60,4 @@ export function BrowserMarker({ marker, captioned }) {
       )}
     </Marker>
   );
-}
+});

@@ -1,5 +1,4 @@
 import { Map } from '@vis.gl/react-maplibre';
-import * as maplibre from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,9 +15,14 @@ import { usePointer } from './usePointer.js';
 const WORKER_URL = '/maplibre/maplibre-gl-worker.mjs';
 
 const cameraOf = (map) => ({
-  fit(bounds, padding, animate) {
+  fit(bounds, { margin, inset, animated }) {
+    const padding = {
+      ...margin,
+      top: margin.top + inset.top,
+      bottom: margin.bottom + inset.bottom,
+    };
     map.resize();
-    map.fitBounds(bounds, { padding, animate, duration: 500 });
+    map.fitBounds(bounds, { padding, animate: animated, duration: 500 });
   },
   centerOn: ({ lat, lon }, leastZoom = 0) =>
     map.easeTo({ center: [lon, lat], zoom: Math.max(leastZoom, map.getZoom()) }),
@@ -46,8 +50,8 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
     return (
       <EmptyState
         icon="map"
-        title="This browser cannot draw the map"
-        message="Switch on hardware acceleration in its settings, or use another browser."
+        title="The map could not be drawn"
+        message="Reload the page. If that does not help, switch on the browser’s hardware acceleration."
       />
     );
   }
@@ -56,7 +60,6 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
     <View style={StyleSheet.absoluteFill}>
       <Map
         ref={(handle) => handle && setMap(handle.getMap())}
-        mapLib={maplibre}
         workerUrl={WORKER_URL}
         mapStyle={operatorStyle ?? atlas}
         locale={{ 'Map.Title': label }}

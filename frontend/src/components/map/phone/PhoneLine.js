@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
 import { ATLAS } from '../../../theme/atlas.js';
@@ -20,7 +20,7 @@ function dashPattern(metresPerPoint) {
 
 const withOpacity = (hex, opacity) => hex + Math.round(opacity * 255).toString(16);
 
-export function PhoneLine({ line, metresPerPoint }) {
+export const PhoneLine = memo(function PhoneLine({ line, metresPerPoint }) {
   const { routeEdge } = useTheme().dark ? ATLAS.dark : ATLAS.light;
   const coordinates = useMemo(() => line.points.map(toCoordinate), [line.points]);
   const { width, opacity, rank } = lineLook(line);
@@ -46,4 +46,4 @@ export function PhoneLine({ line, metresPerPoint }) {
       />
     </>
   );
-}
+});

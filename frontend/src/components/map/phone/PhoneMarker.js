@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { useTheme } from '../../../theme/index.js';
@@ -8,7 +8,7 @@ import { toCoordinate, toPoint } from './coordinates.js';
 // Long enough for the layout and the icon font.
 const SETTLE_MS = 600;
 
-export function PhoneMarker({ marker, captioned }) {
+export const PhoneMarker = memo(function PhoneMarker({ marker, captioned }) {
   const { id, kind, type, number, caption, detail, color, selected, muted, greyed } = marker;
   const { dark } = useTheme();
   const [height, setHeight] = useState(MARKER_BOX);
@@ -55,6 +55,6 @@ export function PhoneMarker({ marker, captioned }) {
       </View>
     </Marker>
   );
-}
+});
 
 const styles = StyleSheet.create({ face: { alignItems: 'center' } });

@@ -1,0 +1,28 @@
+import { StageFigures } from '../driving/StageFigures.js';
+import { Remark } from '../program/Remark.js';
+import { StageStatus } from '../program/StageStatus.js';
+import { UpdateRoutesButton } from '../program/UpdateRoutesButton.js';
+import { Card } from '../ui/Card.js';
+import { Touchable } from '../ui/Touchable.js';
+import { isWaypointAt } from './trouble.js';
+
+/** How the stage stands, and what to do about it. `onShow` gets the index of a troubled point. */
+export function RouteSummary({ rallyId, day, stage, points, trouble, onShow }) {
+  const nameOf = (at) => (isWaypointAt(points, at) ? `Waypoint ${at}` : points[at].name);
+  return (
+    <Card>
+      {!stage.stale && <StageFigures day={day} stage={stage} />}
+      <StageStatus rallyId={rallyId} stage={stage} />
+      <UpdateRoutesButton rallyId={rallyId} stageId={stage.id} />
+      {trouble
+        .filter(({ advice }) => advice)
+        .map(({ pointIndex, summary, advice }) => (
+          <Touchable key={`${pointIndex} ${summary}`} onPress={() => onShow(pointIndex)}>
+            <Remark icon="triangle-exclamation" tone="warning" detail={advice}>
+              {nameOf(pointIndex)}: {summary}
+            </Remark>
+          </Touchable>
+        ))}
+    </Card>
+  );
+}

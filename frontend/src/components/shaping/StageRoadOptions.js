@@ -1,0 +1,31 @@
+import { ROAD_OPTIONS } from '@rally-roadbook/domain/program/roadOptions.js';
+import { Card } from '../ui/Card.js';
+import { Toggle } from '../ui/Toggle.js';
+
+function summaryOf(options) {
+  const chosen = Object.keys(ROAD_OPTIONS).filter((key) => options[key]);
+  return chosen.map((key) => ROAD_OPTIONS[key].label).join(' · ') || 'Any road';
+}
+
+/** `own` is the stage's override of the rally's options, or null. */
+export function StageRoadOptions({ own, rallyOptions, onChange }) {
+  return (
+    <Card>
+      <Toggle
+        label="Same as the rally"
+        hint={summaryOf(rallyOptions)}
+        value={own === null}
+        onChange={(same) => onChange(same ? null : rallyOptions)}
+      />
+      {own &&
+        Object.entries(ROAD_OPTIONS).map(([key, { label }]) => (
+          <Toggle
+            key={key}
+            label={label}
+            value={own[key]}
+            onChange={(avoid) => onChange({ ...own, [key]: avoid })}
+          />
+        ))}
+    </Card>
+  );
+}

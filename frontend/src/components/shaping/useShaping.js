@@ -1,0 +1,86 @@
+import { LIMITS } from '@rally-roadbook/domain/limits.js';
+import { findStage } from '@rally-roadbook/domain/program/lookup.js';
+import { stagePoints } from '@rally-roadbook/domain/program/stageRoutes.js';
+import { samePosition } from '@rally-roadbook/domain/program/stages.js';
+import { drivingSlot } from '@rally-roadbook/domain/program/waypoints.js';
+import { dequal } from 'dequal/lite';
+import { useState } from 'react';
+import { placeNear } from '../../services/places.js';
+import { currentDraft, editDraft } from '../../stores/draftStore.js';
+import { toastError } from '../../stores/toastStore.js';
+
+// Six decimals are 11 cm.
+const rounded = ({ lat, lon }) => ({ lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) });
+
+const shapeOf = ({ waypoints, roadOptions }) => ({ waypoints, roadOptions });
+
+const sameShape = (a, b) =>
+  dequal(a.waypoints.map(rounded), b.waypoints.map(rounded)) &&
+  dequal(a.roadOptions, b.roadOptions);
+
+const spliced = (list, at, count, ...items) => [
+  ...list.slice(0, at),
+  ...items,
+  ...list.slice(at + count),
+];
+
+/** The ways to shape a stage. Each shows at once, is saved at once, and can be undone. */
+export function useShaping(rallyId, day, stage) {
+  const [history, setHistory] = useState([]);
+  const { waypoints } = stage;
+  const save = (shape) =>
+    editDraft(rallyId, { type: 'shapeStage', dayId: day.id, stageId: stage.id, ...shape });
+
+  async function change(changes) {
+    const step = { before: shapeOf(stage), after: { ...shapeOf(stage), ...changes } };
+    setHistory((steps) => [...steps, step]);
+    try {
+      await save(changes);
+      return true;
+    } catch (error) {
+      setHistory((steps) => steps.filter((other) => other !== step));
+      toastError(error);
+      return false;
+    }
+  }
+
+  // The name follows in a second edit, so that a slow look-up never holds up the marker.
+  async function name(waypoint) {
+    const { road, name: place, locality } = await placeNear(waypoint);
+    const words = [...new Set([road ?? place, locality].filter(Boolean))].join(', ');
+    const now = findStage(currentDraft(rallyId), stage.id).stage.waypoints;
+    const named = (other) =>
+      samePosition(other, waypoint) ? { ...other, name: words.slice(0, LIMITS.nameChars) } : other;
+    await save({ waypoints: now.map(named) });
+  }
+
+  async function put(at, replacing, point) {
+    const waypoint = {
+      ...rounded(point),
+      ...(point.name && { name: point.name.slice(0, LIMITS.nameChars) }),
+    };
+    const saved = await change({ waypoints: spliced(waypoints, at, replacing, waypoint) });
+    // A waypoint without a name is listed by its number, which is no reason to alarm anyone.
+    if (saved && !waypoint.name) name(waypoint).catch(() => {});
+  }
+
+  const last = history.at(-1);
+
+  return {
+    /** Adds `point` in driving order: where `grabbed` is on the line, for a line that was pulled. */
+    add: (point, grabbed = point) =>
+      put(drivingSlot(stage, stagePoints(day, stage), grabbed), 0, point),
+    move: (index, point) => put(index, 1, point),
+    remove: (index) => change({ waypoints: spliced(waypoints, index, 1) }),
+    clear: () => change({ waypoints: [] }),
+    reorder: (from, to) =>
+      change({ waypoints: spliced(spliced(waypoints, from, 1), to, 0, waypoints[from]) }),
+    setRoadOptions: (roadOptions) => change({ roadOptions }),
+    // Not past another editor's change, which it would wipe out.
+    canUndo: last !== undefined && sameShape(last.after, stage),
+    async undo() {
+      await save(last.before);
+      setHistory((steps) => steps.filter((step) => step !== last));
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import { findStage, findStop } from '@rally-roadbook/domain/program/lookup.js';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Page } from '../components/layout/Page.js';
+import { ResourceView } from '../components/layout/ResourceView.js';
+import { DayFilter } from '../components/map/DayFilter.js';
+import { pointsOfDays, programLayers } from '../components/map/programLayers.js';
+import { RallyMap } from '../components/map/RallyMap.js';
+import { StageCard, StopCard } from '../components/map/SelectionCard.js';
+import { Notice } from '../components/ui/Notice.js';
+import { useBottomClearance } from '../hooks/useBottomClearance.js';
+import { useProgram } from '../hooks/useProgram.js';
+import { makeStyles, useTheme } from '../theme/index.js';
+
+const NO_PROGRAM = { days: [] };
+
+// The height of the map's credit, which nothing may cover.
+const CREDIT_HEIGHT = 32;
+
+export function MapScreen({ rally, navigation }) {
+  const program = useProgram(rally.id);
+  const openStage = ({ id }) =>
+    navigation.navigate('StageDetail', {
+      rallyId: rally.id,
+      stageId: id,
+      draft: program.isDraft ? '1' : undefined,
+    });
+
+  return (
+    <Page
+      title="Map"
+      subtitle={`${rally.name}${program.isDraft ? ' · Draft' : ''}`}
+      width="content"
+      scroll={false}
+    >
+      <ResourceView resource={program}>
+        {(data) => (
+          <RallyOverview rallyId={rally.id} program={data ?? NO_PROGRAM} onOpenStage={openStage} />
+        )}
+      </ResourceView>
+    </Page>
+  );
+}
+
+function RallyOverview({ rallyId, program, onOpenStage }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const clearance = useBottomClearance();
+  const people = [];
+  const [dayId, setDayId] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
+  const [controlHeight, setControlHeight] = useState(0);
+
+  const days = useMemo(() => program.days.filter((day) => day.stops.length > 0), [program]);
+  const activeDay = days.find(({ id }) => id === dayId);
+  const activeDayId = activeDay?.id ?? null;
+  const { lines, markers } = useMemo(() => {
+    const select = ({ id }) => setSelectedId(id);
+    return programLayers(days, theme, {
+      activeDayId,
+      selectedId,
+      onStopPress: select,
+      onStagePress: select,
+    });
+  }, [days, theme, activeDayId, selectedId]);
+  const inView = useMemo(() => pointsOfDays(activeDay ? [activeDay] : days), [activeDay, days]);
+
+  const stop = findStop(program, selectedId);
+  const stage = findStage(program, selectedId);
+  const card = { onOpenStage, onClose: () => setSelectedId(null) };
+  const covered = clearance + controlHeight;
+
+  function showDay(id) {
+    setDayId(id);
+    setSelectedId(null);
+  }
+
+  return (
+    <>
+      {days.length > 1 && <DayFilter days={days} value={activeDayId} onChange={showDay} />}
+      <RallyMap
+        label="Map of the rally"
+        lines={lines}
+        markers={[...markers, ...people]}
+        fitKey={`${activeDayId} ${days.length > 0} ${covered > clearance}`}
+        fitTo={inView.length > 0 ? inView : people}
+        inset={{ bottom: covered }}
+        onPress={card.onClose}
+      >
+        {days.length === 0 && (
+          <Notice icon="route" style={styles.notice}>
+            {program === NO_PROGRAM
+              ? 'The route shows here once the program is published.'
+              : 'The route shows here once the program has stops.'}
+          </Notice>
+        )}
+        <View style={[styles.dock, { bottom: covered + CREDIT_HEIGHT }]}>
+          <View style={styles.docked}>
+            {stop && <StopCard {...stop} {...card} />}
+            {stage && <StageCard {...stage} {...card} />}
+          </View>
+        </View>
+        <View
+          style={[styles.dock, styles.control, { bottom: clearance }]}
+          onLayout={({ nativeEvent }) => setControlHeight(nativeEvent.layout.height)}
+        >
+          <View style={styles.docked}>
+          </View>
+        </View>
+      </RallyMap>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  notice: { position: 'absolute', top: space.md, left: space.md, maxWidth: '78%' },
+  dock: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  control: { paddingBottom: space.sm },
+  docked: { width: '100%', maxWidth: 520, pointerEvents: 'box-none' },
+}));

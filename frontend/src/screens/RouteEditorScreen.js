@@ -1,0 +1,87 @@
+import { stagePoints } from '@rally-roadbook/domain/program/stageRoutes.js';
+import { samePosition } from '@rally-roadbook/domain/program/stages.js';
+import { useState } from 'react';
+import { StageFrame } from '../components/driving/StageFrame.js';
+import { StageStepper } from '../components/driving/StageStepper.js';
+import { Section } from '../components/layout/Section.js';
+import { MapAndPanel } from '../components/map/MapAndPanel.js';
+import { dayColor } from '../components/map/programLayers.js';
+import { RouteSummary } from '../components/shaping/RouteSummary.js';
+import { ShapingMap } from '../components/shaping/ShapingMap.js';
+import { StageRoadOptions } from '../components/shaping/StageRoadOptions.js';
+import { troubleOf } from '../components/shaping/trouble.js';
+import { useShaping } from '../components/shaping/useShaping.js';
+import { WaypointSection } from '../components/shaping/WaypointSection.js';
+import { Button } from '../components/ui/Button.js';
+import { useDraft } from '../hooks/useDraft.js';
+import { useUnits } from '../stores/preferencesStore.js';
+import { useRouteFailure } from '../stores/routingStore.js';
+import { useTheme } from '../theme/index.js';
+
+const titles = ({ day, from, to }) => ({
+  title: 'Shape the route',
+  subtitle: `Day ${day.index + 1} · ${from.name} to ${to.name}`,
+});
+
+export function RouteEditorScreen({ rally, route, navigation }) {
+  const { stageId } = route.params;
+  const draft = useDraft(rally.id);
+  const openDetail = () =>
+    navigation.navigate('StageDetail', { rallyId: rally.id, stageId, draft: '1' }, { pop: true });
+
+  return (
+    <StageFrame program={draft} stageId={stageId} titles={titles}>
+      {({ day, stage }) => (
+        <RouteEditor key={stageId} draft={draft.data} {...{ day, stage, openDetail }} />
+      )}
+    </StageFrame>
+  );
+}
+
+function RouteEditor({ draft, day, stage, openDetail }) {
+  const { rallyId } = draft;
+  const theme = useTheme();
+  const shaping = useShaping(rallyId, day, stage);
+  const points = stagePoints(day, stage);
+  const trouble = troubleOf(stage, points, useRouteFailure(rallyId, stage.id), useUnits());
+
+  // The selection is a position, so it follows its waypoint through a reorder.
+  const [chosen, setChosen] = useState(null);
+  const selected = points.findIndex((point, at) => at > 0 && chosen && samePosition(point, chosen));
+  const choose = ({ lat, lon }) => setChosen({ lat, lon });
+  const toggle = (at) => (at === selected ? setChosen(null) : choose(points[at]));
+
+  function addPlace(place) {
+    shaping.add(place);
+    choose(place);
+  }
+
+  const shared = { trouble, selected, onSelect: toggle };
+  return (
+    <MapAndPanel map={<ShapingMap {...{ day, stage, shaping }} {...shared} focus={chosen} />}>
+      <RouteSummary
+        {...{ rallyId, day, stage, points, trouble }}
+        onShow={(at) => choose(points[at])}
+      />
+      <WaypointSection
+        {...shared}
+        waypoints={stage.waypoints}
+        color={dayColor(theme, day)}
+        near={points[0]}
+        onPick={addPlace}
+        onClear={shaping.clear}
+        onReorder={shaping.reorder}
+        onRemove={shaping.remove}
+      />
+      <Section title="Road options">
+        <StageRoadOptions
+          own={stage.roadOptions}
+          rallyOptions={draft.roadOptions}
+          onChange={shaping.setRoadOptions}
+        />
+      </Section>
+      <Button kind="secondary" icon="play" label="Preview and turns" onPress={openDetail} />
+      <StageStepper program={draft} stage={stage} />
+    </MapAndPanel>
+  );
+}

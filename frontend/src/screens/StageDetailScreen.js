@@ -1,0 +1,113 @@
+import { formatDay } from '@rally-roadbook/domain/format.js';
+import { roadOptionsOf } from '@rally-roadbook/domain/program/roadOptions.js';
+import { stagePoints } from '@rally-roadbook/domain/program/stageRoutes.js';
+import { useMemo, useState } from 'react';
+import { ExportGpx } from '../components/driving/ExportGpx.js';
+import { OpenInNavigation } from '../components/driving/OpenInNavigation.js';
+import { StageCourse } from '../components/driving/StageCourse.js';
+import { StageFigures } from '../components/driving/StageFigures.js';
+import { StageFrame } from '../components/driving/StageFrame.js';
+import { StagePreview } from '../components/driving/StagePreview.js';
+import { StageStepper } from '../components/driving/StageStepper.js';
+import { TurnList } from '../components/driving/TurnList.js';
+import { Section } from '../components/layout/Section.js';
+import { Stack } from '../components/layout/Stack.js';
+import { MapAndPanel } from '../components/map/MapAndPanel.js';
+import {
+  dayColor,
+  stageLines,
+  stopMarker,
+  waypointMarker,
+  waypointName,
+} from '../components/map/programLayers.js';
+import { RallyMap } from '../components/map/RallyMap.js';
+import { RoadNotes, StageStatus } from '../components/program/StageStatus.js';
+import { UpdateRoutesButton } from '../components/program/UpdateRoutesButton.js';
+import { Button } from '../components/ui/Button.js';
+import { Card } from '../components/ui/Card.js';
+import { useProgram } from '../hooks/useProgram.js';
+import { useTheme } from '../theme/index.js';
+
+export function StageDetailScreen({ rally, route, navigation }) {
+  const { stageId, draft } = route.params;
+  const program = useProgram(rally.id, { draft: Boolean(draft) });
+  const titles = ({ day, from }) => ({
+    title: `Day ${day.index + 1}, stage ${from.order + 1}`,
+    subtitle: `${program.isDraft ? 'Draft · ' : ''}${formatDay(day.date)}`,
+  });
+
+  return (
+    <StageFrame program={program} stageId={stageId} titles={titles}>
+      {(found) => (
+        <StageDetail
+          // A new line starts the preview and the chosen turn afresh.
+          key={`${stageId} ${found.stage.computedAt}`}
+          {...found}
+          program={program.data}
+          isDraft={program.isDraft}
+          onShape={() =>
+            navigation.navigate('RouteEditor', { rallyId: rally.id, stageId }, { pop: true })
+          }
+        />
+      )}
+    </StageFrame>
+  );
+}
+
+function StageDetail({ program, isDraft, day, stage, from, to, onShape }) {
+  const color = dayColor(useTheme(), day);
+  const [turn, setTurn] = useState(null);
+  const { rallyId, roadOptions } = program;
+
+  const layers = useMemo(() => {
+    const stop = (one) => ({ ...stopMarker(one), name: one.name });
+    const waypoint = (one, index) => ({
+      ...waypointMarker(one, index, color),
+      name: waypointName(one, index),
+    });
+    return {
+      lines: stageLines(stage, color),
+      markers: [stop(from), ...stage.waypoints.map(waypoint), stop(to)],
+    };
+  }, [stage, from, to, color]);
+
+  const map = stage.geometry ? (
+    <StagePreview stage={stage} turn={turn} {...layers} />
+  ) : (
+    <RallyMap label="Map of the stage" {...layers} />
+  );
+
+  return (
+    <MapAndPanel map={map}>
+      <Stack>
+        <Card>
+          <StageFigures day={day} stage={stage} />
+          <StageCourse markers={layers.markers} color={color} />
+          {isDraft ? (
+            <StageStatus rallyId={rallyId} stage={stage} />
+          ) : (
+            <RoadNotes stage={stage} roadOptions={roadOptions} />
+          )}
+        </Card>
+        {stage.stale ? (
+          <UpdateRoutesButton rallyId={rallyId} stageId={stage.id} />
+        ) : (
+          <OpenInNavigation
+            points={stagePoints(day, stage)}
+            roadOptions={roadOptionsOf(stage, roadOptions)}
+          />
+        )}
+        <ExportGpx kind="secondary" {...{ program, day, stage }} />
+        {isDraft && (
+          <Button kind="secondary" icon="bezier-curve" label="Shape the route" onPress={onShape} />
+        )}
+        <StageStepper program={program} stage={stage} />
+      </Stack>
+      {!stage.stale && stage.turns.length > 0 && (
+        <Section title="Turns">
+          <TurnList turns={stage.turns} selected={turn?.index} onSelect={setTurn} />
+        </Section>
+      )}
+    </MapAndPanel>
+  );
+}
