@@ -29,6 +29,8 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: BLUE },
     // The offline cache holds other people's names and messages.
     allowBackup: false,
+    // expo-task-manager schedules jobs that outlast a restart, and does not ask for this itself.
+    permissions: ['RECEIVE_BOOT_COMPLETED'],
   },
   web: { output: 'single', themeColor: BLUE },
   extra: {
@@ -61,7 +63,7 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission: `${WHY_LOCATION} This goes on with the screen off.`,
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        motionUsagePermission: false,
         isAndroidForegroundServiceEnabled: true,
       },
     ],

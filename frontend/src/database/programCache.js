@@ -11,10 +11,9 @@ const versionKey = (rallyId, version) => `${daysKey(rallyId)}${version}/`;
 const headSchema = z.object({
   program: programSchema.omit({ days: true }),
   dayCount: z.int(),
-  checkedAt: z.iso.datetime(),
 });
 
-/** `{program, checkedAt}` of the published program kept on this device, or null. */
+/** The published program kept on this device, or null. */
 export const readProgram = (rallyId) =>
   withCache(async ({ read }) => {
     const head = await read(headKey(rallyId), headSchema);
@@ -24,18 +23,18 @@ export const readProgram = (rallyId) =>
       Array.from({ length: head.dayCount }, (_, index) => read(prefix + index, daySchema)),
     );
     if (days.includes(null)) return null;
-    return { program: { ...head.program, days }, checkedAt: head.checkedAt };
+    return { ...head.program, days };
   });
 
 /** Whether the program was stored. If not, the one kept before is still whole. */
-export const writeProgram = ({ days, ...program }, checkedAt = new Date().toISOString()) =>
+export const writeProgram = ({ days, ...program }) =>
   withCache(async ({ read, write, erase }) => {
     const { rallyId, version } = program;
     let stored = true;
     try {
       for (const [index, day] of days.entries())
         await write(versionKey(rallyId, version) + index, day);
-      await write(headKey(rallyId), { program, dayCount: days.length, checkedAt });
+      await write(headKey(rallyId), { program, dayCount: days.length });
     } catch {
       stored = false;
     }

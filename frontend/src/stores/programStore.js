@@ -38,13 +38,11 @@ function keepReading(rallyId, changes) {
 }
 
 async function restore(rallyId) {
-  const [cached, reading] = await Promise.all([
+  const [program, reading] = await Promise.all([
     readProgram(rallyId),
     readCache(readingKey(rallyId), readingSchema),
   ]);
-  if (!cached) return;
-  const { program, checkedAt } = cached;
-  update(rallyId, { data: program, checkedAt, seenVersion: program.version, ...reading });
+  if (program) update(rallyId, { data: program, seenVersion: program.version, ...reading });
 }
 
 async function download(rallyId) {

@@ -24,7 +24,7 @@ async function askToDelete() {
   const sure = await confirm({
     title: 'Delete your account?',
     message:
-      'Your profile, memberships, shared positions and transfer trips are deleted. Your messages remain, shown as “Deleted user”. This cannot be undone.',
+      'Your profile, memberships, shared positions and transfer trips are deleted. Your messages and posts remain, shown as “Deleted user”. This cannot be undone.',
     confirmLabel: 'Delete account',
     destructive: true,
   });

@@ -1,4 +1,5 @@
 import { formatDateRange } from '@rally-roadbook/domain/format.js';
+import { ROLE_NAMES } from '@rally-roadbook/domain/memberList.js';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/index.js';
 import { Row } from '../layout/Row.js';
@@ -8,8 +9,6 @@ import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Cover } from './Cover.js';
 import { StandingPill } from './StandingPill.js';
-
-const ROLE_NAMES = { owner: 'Organizer', admin: 'Admin', participant: 'Participant' };
 
 export function RallyCard({ rally, onPress, style }) {
   const styles = useStyles();
