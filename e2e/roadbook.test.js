@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { PLACES } from '../backend/tests/support/demoRegion.js';
+import { rallyWith } from '../backend/tests/support/members.js';
+import { generateAndPublish, planDay, sendEdit } from '../backend/tests/support/program.js';
+import { appForFile } from './support/app.js';
+import { assertAccessible, button, dialog, press, screenshot, see, seeNo } from './support/page.js';
+
+const app = await appForFile();
+const { port, rodo, pocitos, carrasco, cerro, prado } = PLACES;
+
+async function plannedTour() {
+  const members = await rallyWith(app.server, { ben: 'participant' }, { name: 'Rambla Classic' });
+  const { owner, rally } = members;
+  const hotel = {
+    nights: 2,
+    checkIn: '15:00',
+    phone: '+598 2604 6060',
+    website: 'example.org/hotel',
+  };
+  await planDay(owner, rally, [
+    { ...port, type: 'start', plannedTime: '12:45', details: { meetingPoint: 'Clock tower' } },
+    { ...rodo, type: 'poi', stayMin: 20, note: 'Line up by the lake.\nPhoto at the castle 📷' },
+    { ...pocitos, type: 'meal', plannedTime: '13:00', stayMin: 90, details: { meal: 'lunch' } },
+    { ...carrasco, type: 'hotel', details: hotel },
+  ]);
+  const second = await planDay(owner, rally, [{ ...carrasco, type: 'start' }, cerro], 1);
+  return { ...members, second, path: `/rallies/${rally.id}/roadbook` };
+}
+
+test('the organizer generates and publishes, and a participant reads it at once', async (t) => {
+  const { owner, ben, path } = await plannedTour();
+  const organizer = await app.open(t, owner, path, { size: 'laptop' });
+  const participant = await app.open(t, ben, path);
+  await see(participant, 'The program is not published yet');
+
+  await press(organizer, 'Publish');
+  await see(organizer, '4 routes need an update first');
+  assert.equal(await button(organizer, 'Publish version 1').isDisabled(), true);
+  await assertAccessible(organizer);
+  await screenshot(organizer, 'publish-blocked');
+  await press(dialog(organizer), 'Update 4 routes');
+  await press(organizer, 'Publish version 1');
+  await see(organizer, 'Version 1 is published');
+  await press(organizer, 'Done');
+  await screenshot(organizer, 'roadbook-laptop');
+
+  await see(participant, 'Depart 12:45');
+  await assertAccessible(participant);
+  await screenshot(participant, 'roadbook-phone');
+  await participant.getByTestId('roadbook-stage-1').scrollIntoViewIfNeeded();
+  await see(participant, /^Arrives 13:\d\d, lunch is at 13:00$/);
+  await screenshot(participant, 'roadbook-timeline');
+  await participant.mouse.move(200, 400);
+  await participant.mouse.wheel(0, 3000);
+  await press(participant, 'On to day 2');
+  await see(participant, 'Night 2 of 2');
+  await screenshot(participant, 'roadbook-second-day');
+  await participant.reload();
+  await see(participant, `${carrasco.name} to ${cerro.name}`);
+});
+
+test('participants keep the published line until the next version, then see what changed', async (t) => {
+  const { owner, ben, rally, second, path } = await plannedTour();
+  await generateAndPublish(owner, rally);
+  const organizer = await app.open(t, owner, `${path}?day=2`);
+  const participant = await app.open(t, ben, `${path}?day=2`);
+  const total = (page) => page.getByTestId('day-total').innerText();
+  const before = await total(participant);
+
+  const stageId = second.stages[0].id;
+  await sendEdit(owner, rally, {
+    type: 'shapeStage',
+    dayId: second.id,
+    stageId,
+    waypoints: [rodo, prado],
+  });
+  await see(organizer, 'Waypoints changed by Olga');
+  await screenshot(organizer, 'roadbook-stale');
+  await organizer.getByRole('radio', { name: 'What participants see' }).click();
+  await seeNo(organizer, 'Route needs update');
+  assert.deepEqual([await total(organizer), await total(participant)], [before, before]);
+
+  await organizer.getByRole('radio', { name: 'Draft' }).click();
+  await press(organizer, 'Update 1 route');
+  await see(organizer, /^\+\d+\.\d km, \+\d+ min$/);
+  await press(organizer, 'Publish');
+  await see(organizer, `New route from ${carrasco.name} to ${cerro.name}`);
+  await screenshot(organizer, 'publish-changes');
+  await press(organizer, 'Publish version 2');
+
+  await see(participant, 'Day 2 has changed.');
+  assert.notEqual(await total(participant), before);
+  await screenshot(participant, 'roadbook-updated');
+  await press(participant, 'Got it');
+  await seeNo(participant, 'Updated');
+});
