@@ -1,0 +1,117 @@
+import { findStage, findStop } from '@rally-roadbook/domain/program/lookup.js';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useUnits } from '../../stores/preferencesStore.js';
+import { toast } from '../../stores/toastStore.js';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { pointsOf, pointsOfDays, programLayers } from '../map/programLayers.js';
+import { RallyMap } from '../map/RallyMap.js';
+import { Button } from '../ui/Button.js';
+import { Icon } from '../ui/Icon.js';
+import { Spinner } from '../ui/Spinner.js';
+import { Text } from '../ui/Text.js';
+import { useControls, useOpenDraft } from './editorContext.js';
+import { placeAtPin } from './forms/placeAtPin.js';
+import { movePin } from './quickEdits.js';
+import { withFlags } from './stageTrouble.js';
+
+function focusOf(draft, selectedId) {
+  const stage = findStage(draft, selectedId)?.stage;
+  const line = stage ? pointsOf(stage) : [];
+  const point = findStop(draft, selectedId)?.stop ?? line[Math.floor(line.length / 2)];
+  return point && { lat: point.lat, lon: point.lon, key: selectedId };
+}
+
+/** The open day, or else the whole rally. While there is a `question`, a press answers it. */
+export function EditorMap({ day, selectedId, question, embedded, style }) {
+  const theme = useTheme();
+  const units = useUnits();
+  const draft = useOpenDraft();
+  const { rallyId, openDay, select, openSheet, choosePoint } = useControls();
+  const [naming, setNaming] = useState(false);
+
+  function show({ id }, itsDay) {
+    if (itsDay.id !== day?.id) openDay(itsDay.id);
+    select(id);
+  }
+
+  async function addAt(point, spot = { dayId: day?.id }) {
+    if (!spot.dayId) return toast('Open a day first, then add its stops.');
+    setNaming(true);
+    const place = await placeAtPin(point);
+    setNaming(false);
+    openSheet({ kind: 'addStop', ...spot, place });
+  }
+
+  function answer(point) {
+    choosePoint(null);
+    if (question.spot) return addAt(point, question.spot);
+    const found = findStop(draft, question.stopId);
+    if (found) movePin(rallyId, found, point);
+  }
+
+  const { lines, markers } = programLayers(draft.days, theme, {
+    activeDayId: day?.id,
+    selectedId,
+    ...(!question && {
+      onStopPress: show,
+      onStagePress: show,
+      onStopMoved: (stop, point, itsDay) => movePin(rallyId, { day: itsDay, stop }, point),
+    }),
+  });
+  // A thumb that scrolls the page over the small map must not carry a pin away.
+  const steadied = (marker) =>
+    embedded && !marker.selected ? { ...marker, onDragEnd: undefined } : marker;
+
+  const shownDays = day?.stops.length > 0 ? [day] : draft.days;
+  return (
+    <RallyMap
+      label={day ? `Map of day ${day.index + 1}` : 'Map of the rally'}
+      lines={lines}
+      markers={withFlags(markers.map(steadied), day ? [day] : draft.days, units, question ? undefined : show)}
+      // A new stop may lie outside the view. Any other edit leaves the map still.
+      fitKey={`${day?.id} ${day?.stops.length}`}
+      fitTo={pointsOfDays(shownDays)}
+      focus={focusOf(draft, selectedId)}
+      embedded={embedded}
+      onPress={question ? answer : () => select(null)}
+      onLongPress={question ? answer : addAt}
+      style={style}
+    >
+      {naming && <MapPrompt busy text="Looking up this spot…" />}
+      {question && <MapPrompt text={question.prompt} onCancel={() => choosePoint(null)} />}
+    </RallyMap>
+  );
+}
+
+function MapPrompt({ text, busy, onCancel }) {
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.prompt}>
+      {busy ? <Spinner color="onAccent" /> : <Icon name="location-crosshairs" color="onAccent" />}
+      <Text variant="smallStrong" color="onAccent" style={styles.words}>
+        {text}
+      </Text>
+      {onCancel && <Button kind="secondary" compact label="Cancel" onPress={onCancel} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
+  prompt: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    right: size.target + 2 * space.md,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.accent,
+    ...shadow.floating,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useWide } from '../../hooks/useWide.js';
+import { makeStyles } from '../../theme/index.js';
+import { Column } from '../layout/Column.js';
+import { DayList } from './days/DayList.js';
+import { ControlsContext, DraftContext } from './editorContext.js';
+import { EditorMap } from './EditorMap.js';
+import { EditorSheet } from './forms/EditorSheet.js';
+import { useOpenDay } from './useOpenDay.js';
+
+/** The days beside the map, or on a phone the days with a small map in the open one. */
+export function ProgramPlanner({ draft }) {
+  const styles = useStyles();
+  const wide = useWide();
+  const { rallyId } = draft;
+  const [day, setDayId] = useOpenDay(draft.days);
+  // A stop's or a stage's id.
+  const [selectedId, select] = useState(null);
+  // `{kind, ...props}`, as EditorSheet takes it.
+  const [sheet, openSheet] = useState(null);
+  // `{prompt}`, with the `stopId` to move or the `spot` to fill, while a press on the map is awaited.
+  const [question, choosePoint] = useState(null);
+
+  const controls = useMemo(() => {
+    const openDay = (dayId) => {
+      choosePoint(null);
+      select(null);
+      setDayId(dayId);
+    };
+    return { rallyId, openDay, select, openSheet, choosePoint };
+  }, [rallyId, setDayId]);
+
+  const map = { day, selectedId };
+
+  return (
+    <ControlsContext value={controls}>
+      <DraftContext value={draft}>
+        <GestureHandlerRootView style={styles.fill}>
+          <Column width="content" style={styles.panes}>
+            <View style={wide ? styles.listBeside : styles.fill}>
+              <DayList
+                openDay={day}
+                selectedId={selectedId}
+                dayMap={!wide && <EditorMap {...map} embedded style={styles.mapInDay} />}
+              />
+            </View>
+            {(wide || question) && (
+              <EditorMap
+                {...map}
+                question={question}
+                style={wide ? styles.mapBeside : StyleSheet.absoluteFill}
+              />
+            )}
+          </Column>
+        </GestureHandlerRootView>
+        {sheet && <EditorSheet {...sheet} onClose={() => openSheet(null)} />}
+      </DraftContext>
+    </ControlsContext>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row', paddingHorizontal: 0 },
+  listBeside: { width: 540 },
+  mapBeside: {
+    flex: 1,
+    marginVertical: space.lg,
+    marginRight: space.lg,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    ...shadow.card,
+  },
+  mapInDay: { height: 230, borderRadius: radius.md, borderWidth: 1, borderColor: colors.line },
+}));

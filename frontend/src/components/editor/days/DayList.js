@@ -1,0 +1,46 @@
+import { overnightStays } from '@rally-roadbook/domain/program/hotels.js';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useBottomClearance } from '../../../hooks/useBottomClearance.js';
+import { newId } from '../../../services/ids.js';
+import { editDraft } from '../../../stores/draftStore.js';
+import { makeStyles } from '../../../theme/index.js';
+import { Button } from '../../ui/Button.js';
+import { useControls, useOpenDraft } from '../editorContext.js';
+import { DayCard } from './DayCard.js';
+import { DayPlan } from './DayPlan.js';
+import { RallySummary } from './RallySummary.js';
+import { ScrollingContext, useListScrolling } from './scrolling.js';
+
+export function DayList({ openDay, selectedId, dayMap }) {
+  const styles = useStyles();
+  const clearance = useBottomClearance();
+  const draft = useOpenDraft();
+  const controls = useControls();
+  const { scrolling, scrollProps, contentRef } = useListScrolling();
+  const stays = overnightStays(draft);
+
+  async function addDay() {
+    const id = newId();
+    await editDraft(draft.rallyId, { type: 'insertDay', id, afterDayId: draft.days.at(-1).id });
+    controls.openDay(id);
+  }
+
+  return (
+    <ScrollingContext value={scrolling}>
+      <Animated.ScrollView {...scrollProps} contentContainerStyle={{ paddingBottom: clearance }}>
+        <View ref={contentRef} collapsable={false} style={styles.list}>
+          <RallySummary />
+          {draft.days.map((day) => (
+            <DayCard key={day.id} day={day} stay={stays[day.index]} open={day === openDay}>
+              <DayPlan day={day} stays={stays} selectedId={selectedId} map={dayMap} />
+            </DayCard>
+          ))}
+          <Button kind="quiet" icon="calendar-plus" label="Add a day" onPress={addDay} />
+        </View>
+      </Animated.ScrollView>
+    </ScrollingContext>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ list: { gap: space.md, padding: space.lg } }));

@@ -1,0 +1,88 @@
+import { dayHints } from '@rally-roadbook/domain/program/hints.js';
+import { hotelOffers, nightLabel } from '@rally-roadbook/domain/program/hotels.js';
+import { View } from 'react-native';
+import { useUnits } from '../../../stores/preferencesStore.js';
+import { makeStyles } from '../../../theme/index.js';
+import { Row } from '../../layout/Row.js';
+import { Stack } from '../../layout/Stack.js';
+import { TotalsLine } from '../../program/TotalsLine.js';
+import { UpdateRoutesButton } from '../../program/UpdateRoutesButton.js';
+import { Button } from '../../ui/Button.js';
+import { Icon } from '../../ui/Icon.js';
+import { Notice } from '../../ui/Notice.js';
+import { Text } from '../../ui/Text.js';
+import { useControls, useOpenDraft } from '../editorContext.js';
+import { HotelOffer } from './HotelOffer.js';
+import { StopList } from './StopList.js';
+
+const ADVICE_BY_STOP_COUNT = [
+  'Search for the first stop, or press and hold the map. A day without stops is a rest day.',
+  'Add a second stop to get a route. A day with one stop is a rest day.',
+];
+
+/** The inside of an open day. */
+export function DayPlan({ day, stays, selectedId, map }) {
+  const styles = useStyles();
+  const units = useUnits();
+  const draft = useOpenDraft();
+  const { rallyId, openSheet } = useControls();
+  const { startFrom, returnTo } = hotelOffers(day, stays);
+  const stay = stays[day.index];
+  const advice = ADVICE_BY_STOP_COUNT[day.stops.length];
+  const dayId = day.id;
+
+  return (
+    <View style={styles.plan}>
+      {map}
+      {dayHints(draft, day, units).map((hint) => (
+        <Notice key={hint} icon="lightbulb">
+          {hint}
+        </Notice>
+      ))}
+      {startFrom && <HotelOffer dayId={dayId} type="start" hotel={startFrom} />}
+      {day.stops.length > 0 && <StopList day={day} selectedId={selectedId} />}
+      {returnTo && <HotelOffer dayId={dayId} type="hotel" hotel={returnTo} />}
+      {advice && (
+        <Text variant="small" color="textSoft">
+          {advice}
+        </Text>
+      )}
+      <Row wrap spread>
+        <Button
+          compact
+          kind={advice ? 'primary' : 'secondary'}
+          icon="plus"
+          label="Add a stop"
+          onPress={() => openSheet({ kind: 'addStop', dayId })}
+        />
+        <Button
+          compact
+          kind="quiet"
+          icon="pen"
+          label="Edit day"
+          onPress={() => openSheet({ kind: 'day', dayId })}
+        />
+      </Row>
+      {(day.stops.length > 0 || stay) && (
+        <Stack gap="sm" style={styles.foot}>
+          {day.stops.length > 0 && <TotalsLine days={[day]} />}
+          {stay && (
+            <Row>
+              <Icon name="bed" size={14} color="textSoft" />
+              <Text variant="small" color="textSoft" style={styles.words}>
+                {[`Tonight: ${stay.hotel.name}`, nightLabel(stay)].filter(Boolean).join(' · ')}
+              </Text>
+            </Row>
+          )}
+          <UpdateRoutesButton rallyId={rallyId} dayId={dayId} />
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  plan: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  foot: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,89 @@
+import { countOf, formatDistance, formatDuration } from '@rally-roadbook/domain/format.js';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useUnits } from '../../../stores/preferencesStore.js';
+import { makeStyles } from '../../../theme/index.js';
+import { Remark } from '../../program/Remark.js';
+import { StageStatus } from '../../program/StageStatus.js';
+import { Icon } from '../../ui/Icon.js';
+import { Text } from '../../ui/Text.js';
+import { Touchable } from '../../ui/Touchable.js';
+import { useControls } from '../editorContext.js';
+import { Rail } from './Rail.js';
+import { useRevealed } from './scrolling.js';
+
+/** The drive between the two stops in `names`. It leads to the route, and takes a stop in between. */
+export function StageRow({ dayId, color, stage, flags, names: [from, to], selected }) {
+  const styles = useStyles();
+  const units = useUnits();
+  const navigation = useNavigation();
+  const { rallyId, openSheet } = useControls();
+  const ref = useRevealed(selected);
+  const figures = [
+    ...(stage.geometry
+      ? [formatDistance(stage.distanceM, units), formatDuration(stage.durationS)]
+      : ['No route yet']),
+    ...(stage.waypoints.length > 0 ? [countOf(stage.waypoints.length, 'waypoint')] : []),
+  ].join(' · ');
+
+  return (
+    <View ref={ref} testID="stage-row" collapsable={false} style={styles.row}>
+      <Rail color={color} dashed={stage.stale} />
+      <Touchable
+        label={`Insert a stop between ${from} and ${to}`}
+        onPress={() => openSheet({ kind: 'addStop', dayId, afterStopId: stage.fromStopId })}
+        style={styles.insert}
+      >
+        <View style={styles.plus}>
+          <Icon name="plus" size={11} color="primary" />
+        </View>
+      </Touchable>
+      <View style={[styles.stage, selected && styles.selected]}>
+        <Touchable
+          label={`Shape the route from ${from} to ${to}: ${figures}`}
+          onPress={() => navigation.navigate('RouteEditor', { rallyId, stageId: stage.id })}
+          style={styles.link}
+        >
+          <Text variant="smallStrong" color={stage.stale ? 'textSoft' : 'text'} style={styles.figures}>
+            {figures}
+          </Text>
+          <Text variant="caption" color="primary">
+            Shape
+          </Text>
+          <Icon name="chevron-right" size={11} color="primary" />
+        </Touchable>
+        <StageStatus rallyId={rallyId} stage={stage} />
+        {flags.map(({ id, name, summary }) => (
+          <Remark key={id + summary} icon="triangle-exclamation" tone="warning">
+            {`${name}: ${summary}`}
+          </Remark>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space, tones }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 2, paddingHorizontal: 6 },
+  insert: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  plus: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+  },
+  stage: { flex: 1, paddingHorizontal: 10, borderRadius: radius.sm, backgroundColor: colors.ground },
+  selected: { backgroundColor: tones.info.fill },
+  link: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  figures: { flex: 1 },
+}));

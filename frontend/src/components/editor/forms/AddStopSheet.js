@@ -1,0 +1,124 @@
+import { formatDay } from '@rally-roadbook/domain/format.js';
+import { LIMITS } from '@rally-roadbook/domain/limits.js';
+import { samePosition } from '@rally-roadbook/domain/program/stages.js';
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
+import { newId } from '../../../services/ids.js';
+import { Row } from '../../layout/Row.js';
+import { Button } from '../../ui/Button.js';
+import { Notice } from '../../ui/Notice.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { useControls } from '../editorContext.js';
+import { PlaceChooser } from './PlaceChooser.js';
+import { PlaceField } from './PlaceField.js';
+import { PositionField } from './PositionField.js';
+import { SaveFailure } from './SaveFailure.js';
+import { StopFields } from './StopFields.js';
+import { formValuesOf, knownDetails, stopResolver, suggestedStay } from './stopForm.js';
+import { useDraftForm } from './useDraftForm.js';
+
+function startingValues(place, day) {
+  // A town or a street that opens a day is where the group sets out.
+  const type = place.type === 'stop' && day.stops.length === 0 ? 'start' : place.type;
+  return formValuesOf({ ...place, type, stayMin: suggestedStay(type), details: knownDetails(place) });
+}
+
+/** The suggested stay follows the type until the editor types one. */
+function useSuggestedStay({ subscribe, setValue }, stopId) {
+  useEffect(() => {
+    let typed = false;
+    return subscribe({
+      formState: { values: true },
+      callback({ name, type: event, values }) {
+        if (name === 'stayMin' && event === 'change') typed = true;
+        if (name === 'type' && !typed) setValue('stayMin', suggestedStay(values.type));
+      },
+    });
+  }, [subscribe, setValue, stopId]);
+}
+
+/** Finds a place, unless a pin gave the `place` already, then asks for the rest. */
+export function AddStopSheet({ dayId, afterStopId: firstAnchor, place: pinned, onClose }) {
+  const { select, choosePoint } = useControls();
+  const { draft, opened, failure, save } = useDraftForm();
+  // The id outlasts a failed save, so that a second try cannot add the stop twice.
+  const [{ id, place, afterStopId }, setEntry] = useState(() => ({
+    id: newId(),
+    place: pinned,
+    afterStopId: firstAnchor,
+  }));
+  const change = (parts) => setEntry((entry) => ({ ...entry, ...parts }));
+
+  const dayIn = ({ days }) => days.find((candidate) => candidate.id === dayId);
+  const day = dayIn(draft) ?? dayIn(opened);
+  const others = day.stops.filter((stop) => stop.id !== id);
+
+  const form = useForm({ resolver: stopResolver, defaultValues: pinned && startingValues(pinned, day) });
+  const { isDirty, isSubmitting } = form.formState;
+  const dirty = !!place && isDirty;
+  useSuggestedStay(form, id);
+  useLeaveGuard(dirty);
+
+  function pick(picked) {
+    form.reset(startingValues(picked, day));
+    change({ place: picked });
+  }
+
+  function pickOnMap() {
+    onClose();
+    choosePoint({ spot: { dayId, afterStopId }, prompt: 'Press the map where the new stop is.' });
+  }
+
+  const submit = (then) =>
+    form.handleSubmit(async (fields) => {
+      const follows = fields.name === place.name && samePosition(fields, place);
+      const stop = { ...fields, id, linkedStopId: follows ? place.linkedStopId : undefined };
+      if (await save({ type: 'addStop', dayId, afterStopId, stop })) then();
+    });
+  const add = submit(() => {
+    select(id);
+    onClose();
+  });
+  const addAndGoOn = submit(() =>
+    setEntry({ id: newId(), afterStopId: afterStopId === undefined ? undefined : id }),
+  );
+
+  const title = `Add to day ${day.index + 1}, ${formatDay(day.date, 'EEE d MMM')}`;
+  if (!place) {
+    return (
+      <Sheet title={title} onClose={onClose} tall>
+        {others.length < LIMITS.stopsPerDay ? (
+          <PlaceChooser {...{ day, afterStopId }} days={draft.days} onPick={pick} onUseMap={pickOnMap} />
+        ) : (
+          <Notice tone="warning" title={new Refusal('too_many_stops').message}>
+            Delete one, or move it to another day, to make room.
+          </Notice>
+        )}
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      <SaveFailure failure={failure} />
+      <Row>
+        <Button kind="secondary" label="Add and next" disabled={isSubmitting} onPress={addAndGoOn} style={styles.button} />
+        <Button label="Add stop" busy={isSubmitting} onPress={add} style={styles.button} />
+      </Row>
+    </>
+  );
+  return (
+    <Sheet {...{ title, onClose, dirty, footer }} tall>
+      <StopFields control={form.control} onSubmit={add} />
+      {others.length > 0 && (
+        <PositionField stops={others} afterStopId={afterStopId} onChange={(anchor) => change({ afterStopId: anchor })} />
+      )}
+      <PlaceField form={form} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,18 @@
+import { AddStopSheet } from './AddStopSheet.js';
+import { ChangeStopSheet } from './ChangeStopSheet.js';
+import { DaySheet } from './DaySheet.js';
+import { MoveToDaySheet } from './MoveToDaySheet.js';
+import { RoadOptionsSheet } from './RoadOptionsSheet.js';
+
+const SHEETS = {
+  addStop: AddStopSheet,
+  changeStop: ChangeStopSheet,
+  moveToDay: MoveToDaySheet,
+  day: DaySheet,
+  roadOptions: RoadOptionsSheet,
+};
+
+export function EditorSheet({ kind, ...props }) {
+  const OpenSheet = SHEETS[kind];
+  return <OpenSheet {...props} />;
+}

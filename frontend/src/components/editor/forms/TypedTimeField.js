@@ -1,0 +1,24 @@
+import { parseClockTime } from '@rally-roadbook/domain/clock.js';
+import { TextField } from '../../ui/TextField.js';
+
+/** A time is quicker typed than picked. On leaving the field it shows how it was understood. */
+export function TypedTimeField({ value, onChange, onBlur, ...props }) {
+  function tidy() {
+    const time = parseClockTime(value);
+    if (time && time !== value) onChange(time);
+    onBlur();
+  }
+
+  return (
+    <TextField
+      placeholder="Such as 9:30"
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="off"
+      {...{ value, onChange }}
+      onBlur={tidy}
+      {...props}
+    />
+  );
+}
