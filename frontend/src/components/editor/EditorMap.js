@@ -68,7 +68,12 @@ export function EditorMap({ day, selectedId, question, embedded, style }) {
     <RallyMap
       label={day ? `Map of day ${day.index + 1}` : 'Map of the rally'}
       lines={lines}
-      markers={withFlags(markers.map(steadied), day ? [day] : draft.days, units, question ? undefined : show)}
+      markers={withFlags(
+        markers.map(steadied),
+        day ? [day] : draft.days,
+        units,
+        question ? undefined : show,
+      )}
       // A new stop may lie outside the view. Any other edit leaves the map still.
       fitKey={`${day?.id} ${day?.stops.length}`}
       fitTo={pointsOfDays(shownDays)}

@@ -19,8 +19,18 @@ export function withFlags(markers, days, units, onWaypointPress) {
   for (const day of days) {
     for (const stage of day.stages) {
       for (const { id, name, lat, lon, summary } of flagsOn(day, stage, units)) {
-        const marker = byId.get(id) ?? { id, lat, lon, onPress: onWaypointPress && (() => onWaypointPress(stage, day)) };
-        byId.set(id, { ...marker, kind: 'warning', caption: summary, label: `${name}: ${summary}` });
+        const marker = byId.get(id) ?? {
+          id,
+          lat,
+          lon,
+          onPress: onWaypointPress && (() => onWaypointPress(stage, day)),
+        };
+        byId.set(id, {
+          ...marker,
+          kind: 'warning',
+          caption: summary,
+          label: `${name}: ${summary}`,
+        });
       }
     }
   }

@@ -50,7 +50,12 @@ export function DayCard({ day, stay, open, children }) {
           )}
           {!open && <DaySummary day={day} stay={stay} />}
         </View>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="textSoft" style={styles.chevron} />
+        <Icon
+          name={open ? 'chevron-up' : 'chevron-down'}
+          size={14}
+          color="textSoft"
+          style={styles.chevron}
+        />
       </Touchable>
       {open && children}
     </Card>
@@ -85,7 +90,9 @@ function DaySummary({ day, stay }) {
       {(incomplete || warnings > 0) && (
         <Row wrap gap="xs" style={styles.pills}>
           {incomplete && <Pill tone="warning" icon="rotate" label="Route needs update" />}
-          {warnings > 0 && <Pill tone="warning" icon="clock" label={countOf(warnings, 'time warning')} />}
+          {warnings > 0 && (
+            <Pill tone="warning" icon="clock" label={countOf(warnings, 'time warning')} />
+          )}
         </Row>
       )}
     </>

@@ -44,7 +44,11 @@ export function StageRow({ dayId, color, stage, flags, names: [from, to], select
           onPress={() => navigation.navigate('RouteEditor', { rallyId, stageId: stage.id })}
           style={styles.link}
         >
-          <Text variant="smallStrong" color={stage.stale ? 'textSoft' : 'text'} style={styles.figures}>
+          <Text
+            variant="smallStrong"
+            color={stage.stale ? 'textSoft' : 'text'}
+            style={styles.figures}
+          >
             {figures}
           </Text>
           <Text variant="caption" color="primary">
@@ -82,7 +86,12 @@ const useStyles = makeStyles(({ colors, radius, size, space, tones }) => ({
     borderColor: colors.fieldLine,
     backgroundColor: colors.card,
   },
-  stage: { flex: 1, paddingHorizontal: 10, borderRadius: radius.sm, backgroundColor: colors.ground },
+  stage: {
+    flex: 1,
+    paddingHorizontal: 10,
+    borderRadius: radius.sm,
+    backgroundColor: colors.ground,
+  },
   selected: { backgroundColor: tones.info.fill },
   link: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   figures: { flex: 1 },

@@ -32,8 +32,18 @@ export function StopTools({ stopId }) {
     <>
       <View ref={wholeRow} collapsable={false} style={styles.outline} />
       <View role="toolbar" aria-label={stop.name} style={styles.tools}>
-        <Tool icon="arrow-up" label="Move up" disabled={!idAt(-1)} onPress={() => moveAfter(idAt(-2))} />
-        <Tool icon="arrow-down" label="Move down" disabled={!idAt(1)} onPress={() => moveAfter(idAt(1))} />
+        <Tool
+          icon="arrow-up"
+          label="Move up"
+          disabled={!idAt(-1)}
+          onPress={() => moveAfter(idAt(-2))}
+        />
+        <Tool
+          icon="arrow-down"
+          label="Move down"
+          disabled={!idAt(1)}
+          onPress={() => moveAfter(idAt(1))}
+        />
         <Tool
           icon="calendar-day"
           label="Other day"
@@ -46,7 +56,12 @@ export function StopTools({ stopId }) {
           label="Move pin"
           onPress={() => choosePoint({ stopId, prompt: `Press the map where ${stop.name} is.` })}
         />
-        <Tool icon="trash" label="Delete" color="danger" onPress={() => deleteStop(rallyId, found)} />
+        <Tool
+          icon="trash"
+          label="Delete"
+          color="danger"
+          onPress={() => deleteStop(rallyId, found)}
+        />
       </View>
     </>
   );

@@ -23,7 +23,12 @@ import { useDraftForm } from './useDraftForm.js';
 function startingValues(place, day) {
   // A town or a street that opens a day is where the group sets out.
   const type = place.type === 'stop' && day.stops.length === 0 ? 'start' : place.type;
-  return formValuesOf({ ...place, type, stayMin: suggestedStay(type), details: knownDetails(place) });
+  return formValuesOf({
+    ...place,
+    type,
+    stayMin: suggestedStay(type),
+    details: knownDetails(place),
+  });
 }
 
 /** The suggested stay follows the type until the editor types one. */
@@ -56,7 +61,10 @@ export function AddStopSheet({ dayId, afterStopId: firstAnchor, place: pinned, o
   const day = dayIn(draft) ?? dayIn(opened);
   const others = day.stops.filter((stop) => stop.id !== id);
 
-  const form = useForm({ resolver: stopResolver, defaultValues: pinned && startingValues(pinned, day) });
+  const form = useForm({
+    resolver: stopResolver,
+    defaultValues: pinned && startingValues(pinned, day),
+  });
   const { isDirty, isSubmitting } = form.formState;
   const dirty = !!place && isDirty;
   useSuggestedStay(form, id);
@@ -91,7 +99,12 @@ export function AddStopSheet({ dayId, afterStopId: firstAnchor, place: pinned, o
     return (
       <Sheet title={title} onClose={onClose} tall>
         {others.length < LIMITS.stopsPerDay ? (
-          <PlaceChooser {...{ day, afterStopId }} days={draft.days} onPick={pick} onUseMap={pickOnMap} />
+          <PlaceChooser
+            {...{ day, afterStopId }}
+            days={draft.days}
+            onPick={pick}
+            onUseMap={pickOnMap}
+          />
         ) : (
           <Notice tone="warning" title={new Refusal('too_many_stops').message}>
             Delete one, or move it to another day, to make room.
@@ -105,7 +118,13 @@ export function AddStopSheet({ dayId, afterStopId: firstAnchor, place: pinned, o
     <>
       <SaveFailure failure={failure} />
       <Row>
-        <Button kind="secondary" label="Add and next" disabled={isSubmitting} onPress={addAndGoOn} style={styles.button} />
+        <Button
+          kind="secondary"
+          label="Add and next"
+          disabled={isSubmitting}
+          onPress={addAndGoOn}
+          style={styles.button}
+        />
         <Button label="Add stop" busy={isSubmitting} onPress={add} style={styles.button} />
       </Row>
     </>
@@ -114,7 +133,11 @@ export function AddStopSheet({ dayId, afterStopId: firstAnchor, place: pinned, o
     <Sheet {...{ title, onClose, dirty, footer }} tall>
       <StopFields control={form.control} onSubmit={add} />
       {others.length > 0 && (
-        <PositionField stops={others} afterStopId={afterStopId} onChange={(anchor) => change({ afterStopId: anchor })} />
+        <PositionField
+          stops={others}
+          afterStopId={afterStopId}
+          onChange={(anchor) => change({ afterStopId: anchor })}
+        />
       )}
       <PlaceField form={form} />
     </Sheet>

@@ -55,7 +55,11 @@ export function DayChanges({ day, disabled, onDone }) {
       <ListRow
         icon="arrow-up"
         title="Insert a day before"
-        subtitle={before ? 'This day and later ones move on by a day.' : 'An arrival day. No other day moves.'}
+        subtitle={
+          before
+            ? 'This day and later ones move on by a day.'
+            : 'An arrival day. No other day moves.'
+        }
         {...row(() => insertAfter(before?.id ?? null))}
       />
       <ListRow

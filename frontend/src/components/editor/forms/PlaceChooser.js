@@ -21,14 +21,17 @@ export function PlaceChooser({ days, day, afterStopId, onPick, onUseMap }) {
       {hotels.length > 0 && (
         <Section title="Back to a hotel">
           <RowGroup>
-            {hotels.slice(-HOTELS_OFFERED).reverse().map(({ id, type, name, lat, lon }) => (
-              <ListRow
-                key={id}
-                leading={<StopDisc type={type} />}
-                title={name}
-                onPress={() => onPick({ type, name, lat, lon, linkedStopId: id })}
-              />
-            ))}
+            {hotels
+              .slice(-HOTELS_OFFERED)
+              .reverse()
+              .map(({ id, type, name, lat, lon }) => (
+                <ListRow
+                  key={id}
+                  leading={<StopDisc type={type} />}
+                  title={name}
+                  onPress={() => onPick({ type, name, lat, lon, linkedStopId: id })}
+                />
+              ))}
           </RowGroup>
         </Section>
       )}

@@ -5,14 +5,20 @@ import { Text } from '../../ui/Text.js';
 
 /** Which of `stops` a new one follows: an id, null for none of them, or undefined for the last. */
 export function PositionField({ stops, afterStopId, onChange }) {
-  const at = afterStopId === undefined ? stops.length - 1 : stops.findIndex(({ id }) => id === afterStopId);
+  const at =
+    afterStopId === undefined ? stops.length - 1 : stops.findIndex(({ id }) => id === afterStopId);
   const shift = (by) => onChange(stops[at + by]?.id ?? null);
   return (
     <FieldFrame label="Position in the day">
       <Text numberOfLines={1} aria-live="polite" style={styles.words}>
         {at < 0 ? `Before ${stops[0].name}` : `After ${stops[at].name}`}
       </Text>
-      <RoundButton icon="arrow-up" label="Earlier in the day" disabled={at < 0} onPress={() => shift(-1)} />
+      <RoundButton
+        icon="arrow-up"
+        label="Earlier in the day"
+        disabled={at < 0}
+        onPress={() => shift(-1)}
+      />
       <RoundButton
         icon="arrow-down"
         label="Later in the day"

@@ -38,10 +38,23 @@ export function StopFields({ control, onSubmit }) {
   return (
     <View style={styles.fields}>
       <View style={styles.whole}>
-        <FormField control={control} name="type" label="Type" as={ChoiceField} options={types} required />
+        <FormField
+          control={control}
+          name="type"
+          label="Type"
+          as={ChoiceField}
+          options={types}
+          required
+        />
       </View>
       <FormField {...shared} name="name" label="Name" style={styles.whole} />
-      <FormField {...shared} name="plannedTime" label={timeLabel} as={TypedTimeField} style={styles.half} />
+      <FormField
+        {...shared}
+        name="plannedTime"
+        label={timeLabel}
+        as={TypedTimeField}
+        style={styles.half}
+      />
       {hasStay && (
         <FormField
           {...shared}
