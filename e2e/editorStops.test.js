@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { PLACES } from '../backend/tests/support/demoRegion.js';
+import { createRally, draftOf, planDay } from '../backend/tests/support/program.js';
+import { formatDistance, formatDuration } from '../domain/format.js';
+import { appForFile } from './support/app.js';
+import {
+  dayCard,
+  editorPath,
+  editStop,
+  eventually,
+  fillIn,
+  openDay,
+  pickPlace,
+  seeStops,
+  selectStop,
+  sheetClosed,
+  stopRow,
+} from './support/editor.js';
+import { assertAccessible, button, dialog, field, press, see } from './support/page.js';
+
+const app = await appForFile();
+const ana = await app.signUp('Ana');
+const { port, plaza, stadium, carrasco } = PLACES;
+const hotel = { ...carrasco, name: 'H', type: 'hotel' };
+
+async function editing(t, days, { size = 'laptop', day } = {}) {
+  const rally = await createRally(ana);
+  for (const [index, stops] of days.entries()) await planDay(ana, rally, stops, index);
+  const page = await app.open(t, ana, editorPath(rally, day), { size });
+  const savedDay = async (index = 0) => (await draftOf(ana, rally)).days[index];
+  return { rally, page, savedDay };
+}
+
+test('Acceptance check 5: three stops give two stages, whose sum is the day total', async (t) => {
+  const { page, savedDay } = await editing(t, [], { size: 'phone' });
+  await press(page, 'Add a stop');
+  await see(page, 'Add to day 1, Fri 27 Mar');
+  await pickPlace(page, 'Plaza Independencia');
+  await assertAccessible(page);
+  await press(page, 'Add and next');
+  await pickPlace(page, 'Estadio Centenario');
+  await press(page, 'Add and next');
+  await pickPlace(page, 'Carrasco');
+  await press(page, 'Add stop');
+  await sheetClosed(page);
+  await press(page, 'Generate route');
+
+  await eventually(async () => (await savedDay()).stages.map(({ stale }) => stale), [false, false]);
+  const { stages } = await savedDay();
+  const figures = (distanceM, durationS) => `${formatDistance(distanceM)} · ${formatDuration(durationS)}`;
+  for (const [at, { distanceM, durationS }] of stages.entries()) {
+    assert.ok(distanceM > 1000 && durationS > 60);
+    await see(page.getByTestId('stage-row').nth(at), figures(distanceM, durationS));
+  }
+  const [first, second] = stages;
+  await see(dayCard(page, 1), figures(first.distanceM + second.distanceM, first.durationS + second.durationS));
+  await assertAccessible(page);
+});
+
+test('a long press drops a pin that is named after what is near, and the pin can be moved', async (t) => {
+  const { page, savedDay } = await editing(t, [[plaza, stadium]]);
+  await page.getByRole('button', { name: `Stop: ${plaza.name}` }).waitFor();
+  await page.getByTestId('map').click({ button: 'right' });
+  await field(page, 'Name').waitFor();
+  assert.match(await field(page, 'Name').inputValue(), /\p{L}{3}/u);
+  await fillIn(page, { Name: 'Pin' });
+  await press(page, 'Earlier in the day');
+  await press(page, 'Add stop');
+  await sheetClosed(page);
+  await seeStops(page, [plaza.name, 'Pin', stadium.name]);
+
+  const { lat } = (await savedDay()).stops[1];
+  await press(page, 'Move pin');
+  await page.getByTestId('map').click({ position: { x: 300, y: 200 } });
+  await see(page, 'Moved the pin of Pin.');
+  assert.ok((await savedDay()).stops[1].lat > lat);
+  await press(page, 'Undo');
+  await eventually(async () => (await savedDay()).stops[1].lat, lat);
+});
+
+test('list and map select each other on a laptop', async (t) => {
+  const { page } = await editing(t, [[port, stadium, carrasco]]);
+  const marker = ({ name }, pressed) => page.getByRole('button', { name: `Stop: ${name}`, pressed });
+  await selectStop(page, stadium.name);
+  await marker(stadium, true).waitFor();
+  await marker(carrasco, false).click();
+  await stopRow(page, carrasco.name).getByRole('toolbar').waitFor();
+  await marker(stadium, false).waitFor();
+  await assertAccessible(page);
+});
+
+test('a name with markup and a note with line breaks and emoji come back exactly', async (t) => {
+  const { page, savedDay } = await editing(t, [[port]]);
+  const [name, note] = ['Café & Bar <Süd>', 'Park behind 🚗\n\n"Süd" & <b>not</b> Nord 👩‍👩‍👧'];
+  await editStop(page, port.name, { Name: name, Note: note, 'Be there at': '9.30 pm' });
+  await page.reload();
+  await see(stopRow(page, name), '21:30');
+  await press(page, `Edit ${name}`);
+  assert.equal(await field(page, 'Name').inputValue(), name);
+  assert.equal(await field(page, 'Note').inputValue(), note);
+  const [saved] = (await savedDay()).stops;
+  assert.deepEqual([saved.name, saved.note], [name, note]);
+});
+
+test('a failed save keeps the form, and a second try adds the stop once', async (t) => {
+  const { page, savedDay } = await editing(t, []);
+  await press(page, 'Add a stop');
+  await pickPlace(page, 'Estadio Centenario');
+  await fillIn(page, { Name: 'Stadium', Note: 'Gate 4' });
+  // The edit arrives, and its answer is lost.
+  await page.route('**/edits', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'Add stop');
+  await see(dialog(page), /connection/);
+  assert.equal(await field(page, 'Note').inputValue(), 'Gate 4');
+  await press(page, 'Add stop');
+  await sheetClosed(page);
+  assert.deepEqual((await savedDay()).stops.map(({ note }) => note), ['Gate 4']);
+});
+
+test("Home, H then last night's hotel, Home is two stages, and the start follows the hotel", async (t) => {
+  const home = { ...port, name: 'Home' };
+  const { rally, page, savedDay } = await editing(t, [[home, hotel], [home]], { day: 2 });
+  await see(page, /^This day starts .* from H, where day 1 ends/);
+  await page.getByRole('button', { name: "Start from last night's hotel" }).click();
+  await seeStops(page, ['H', 'Home']);
+
+  await openDay(page, 1);
+  await editStop(page, 'H', { Name: 'Hotel Carrasco', Nights: '2' });
+  await see(dayCard(page, 2), 'Hotel Carrasco · Night 2 of 2');
+  assert.equal((await savedDay(1)).stops[0].name, 'Hotel Carrasco');
+  assert.equal((await draftOf(ana, rally)).days.flatMap(({ stages }) => stages).length, 2);
+
+  const link = async () => (await savedDay(1)).stops[0].linkedStopId;
+  const hotelId = await link();
+  await selectStop(page, 'Hotel Carrasco');
+  await press(page, 'Delete');
+  await eventually(link, null);
+  await press(page, 'Undo');
+  await eventually(link, hotelId);
+});
+
+test('H, X, H is two stages, and a day with only H is 0 km and can be published', async (t) => {
+  const { rally, page } = await editing(t, [[hotel, { ...stadium, name: 'X' }], [hotel]]);
+  await press(page, 'Add a stop');
+  await dialog(page).getByRole('button', { name: 'H', exact: true }).click();
+  await press(page, 'Add stop');
+  await sheetClosed(page);
+  await seeStops(page, ['H', 'X', 'H']);
+  assert.equal(await page.getByTestId('stage-row').count(), 2);
+  await press(page, 'Generate route');
+  await page.getByText('Route needs update').first().waitFor({ state: 'detached' });
+
+  await openDay(page, 2);
+  await see(dayCard(page, 2), '0.0 km · 0 min');
+  await press(page, 'Publish');
+  await dialog(page).getByRole('button', { name: /^Publish/ }).click();
+  await eventually(async () => (await ana.get(`/rallies/${rally.id}/program`)).status, 200);
+  const { days } = await ana.ok.get(`/rallies/${rally.id}/program`);
+  assert.deepEqual(days.map(({ stages }) => stages.length), [2, 0, 0]);
+  assert.equal(days[1].distanceM, 0);
+  await button(page, 'Add a stop').waitFor();
+});
