@@ -7,8 +7,10 @@ import { DayFilter } from '../components/map/DayFilter.js';
 import { pointsOfDays, programLayers } from '../components/map/programLayers.js';
 import { RallyMap } from '../components/map/RallyMap.js';
 import { StageCard, StopCard } from '../components/map/SelectionCard.js';
+import { SharingControl } from '../components/road/SharingControl.js';
 import { Notice } from '../components/ui/Notice.js';
 import { useBottomClearance } from '../hooks/useBottomClearance.js';
+import { usePeopleMarkers } from '../hooks/usePeopleMarkers.js';
 import { useProgram } from '../hooks/useProgram.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 
@@ -46,7 +48,7 @@ function RallyOverview({ rallyId, program, onOpenStage }) {
   const styles = useStyles();
   const theme = useTheme();
   const clearance = useBottomClearance();
-  const people = [];
+  const people = usePeopleMarkers(rallyId);
   const [dayId, setDayId] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
   const [controlHeight, setControlHeight] = useState(0);
@@ -105,6 +107,7 @@ function RallyOverview({ rallyId, program, onOpenStage }) {
           onLayout={({ nativeEvent }) => setControlHeight(nativeEvent.layout.height)}
         >
           <View style={styles.docked}>
+            <SharingControl rallyId={rallyId} />
           </View>
         </View>
       </RallyMap>
