@@ -1,11 +1,12 @@
 import { deleteExpiredSessions } from './accounts/sessions.js';
 import { sweepPhotos } from './media/cleanup.js';
+import { eraseLapsedPositions } from './positions/sharing.js';
 import { deleteLapsedThrottles } from './throttle.js';
 
 const FIRST_RUN_MS = 60_000;
 const EVERY_MS = 60 * 60_000;
 
-const CHORES = [deleteExpiredSessions, deleteLapsedThrottles, sweepPhotos];
+const CHORES = [deleteExpiredSessions, deleteLapsedThrottles, sweepPhotos, eraseLapsedPositions];
 
 export async function tidyUp(ctx) {
   for (const chore of CHORES) {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '#domain/refusal.js';
+import { endShares } from '../positions/sharing.js';
 import { throttleGuesses } from '../throttle.js';
 import { hashNewPassword, passwordMatches } from './passwords.js';
 import { SESSIONS_ENDED } from './sessions.js';
@@ -8,6 +9,9 @@ async function storePassword(ctx, user, password, keptSessionKey = '') {
   const passwordHash = await hashNewPassword(password, user.email);
   await ctx.write(async (trx, emit) => {
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+    await endShares(trx, emit, (eb) =>
+      eb('userId', '=', user.id).and('sessionKey', '!=', keptSessionKey),
+    );
     await trx
       .deleteFrom('sessions')
       .where('userId', '=', user.id)

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { digest } from '../../core/digest.js';
+import { endShares } from '../positions/sharing.js';
 
 const DAY_MS = 24 * 60 * 60_000;
 const LIFETIME_MS = 90 * DAY_MS;
@@ -58,6 +59,7 @@ export async function liveSessionKeys({ db, now }, sessionKeys) {
 
 export function signOut(ctx, userId, sessionKey) {
   return ctx.write(async (trx, emit) => {
+    await endShares(trx, emit, (eb) => eb('sessionKey', '=', sessionKey));
     await trx.deleteFrom('sessions').where('tokenHash', '=', sessionKey).execute();
     emit({ userIds: [userId] }, SESSIONS_ENDED);
   });

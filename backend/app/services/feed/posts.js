@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { canDeletePost } from '#domain/posts.js';
 import { Refusal } from '#domain/refusal.js';
-import { lockRally, requireRight } from '../access.js';
+import { requireRight } from '../access.js';
+import { lockFor } from '../program/draftAccess.js';
 import { discardPhotos } from '../media/cleanup.js';
 import { attachPhoto } from '../media/photos.js';
 import { readPublished } from '../program/published.js';
@@ -36,8 +37,7 @@ async function publishedStopName(trx, rallyId, stopId) {
 /** Sent again with the same `clientId`, a post is stored once. */
 export function addPost(ctx, userId, rallyId, { text, photoUrl, stopId, clientId }) {
   return ctx.write(async (trx, emit) => {
-    await lockRally(trx, rallyId);
-    await requireRight(trx, userId, rallyId, 'talk');
+    await lockFor(trx, userId, rallyId, 'talk');
     if (!text && !photoUrl) throw new Refusal('empty_post');
     const own = postsOf(trx, rallyId).where('authorId', '=', userId);
     const stored = clientId && (await own.where('clientId', '=', clientId).executeTakeFirst());
@@ -80,8 +80,7 @@ export async function deletePost(ctx, userId, postId) {
       .where('id', '=', postId)
       .executeTakeFirstOrThrow(() => new Refusal('not_found'));
     const { rallyId } = post;
-    await lockRally(trx, rallyId);
-    const membership = await requireRight(trx, userId, rallyId, 'talk');
+    const membership = await lockFor(trx, userId, rallyId, 'talk');
     if (!canDeletePost(membership, userId, post)) throw new Refusal('not_allowed');
 
     await trx.deleteFrom('posts').where('id', '=', postId).execute();

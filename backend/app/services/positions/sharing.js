@@ -1,7 +1,7 @@
 import { GONE_AFTER_MS } from '#domain/positions.js';
 import { rallyStatus } from '#domain/rallyStatus.js';
 import { Refusal } from '#domain/refusal.js';
-import { lockRally, requireRight } from '../access.js';
+import { lockFor } from '../program/draftAccess.js';
 
 export async function hasFinished(db, rallyId, now) {
   const rally = await db
@@ -30,8 +30,7 @@ export async function endShares(trx, emit, condition) {
 /** One device shares at a time: switching on takes over from the person's others. */
 export function setSharing(ctx, userId, sessionKey, rallyId, active) {
   return ctx.write(async (trx, emit) => {
-    await lockRally(trx, rallyId);
-    await requireRight(trx, userId, rallyId, 'sharePosition');
+    await lockFor(trx, userId, rallyId, 'sharePosition');
     if (active) {
       if (await hasFinished(trx, rallyId, ctx.now())) throw new Refusal('sharing_over');
       await trx

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '#domain/refusal.js';
-import { lockRally, requireRight } from '../access.js';
+import { requireRight } from '../access.js';
+import { lockFor } from '../program/draftAccess.js';
 import { routeLegs } from './routeLegs.js';
 
 // Every query here names the caller, and every frame goes to the caller alone: nobody else may
@@ -61,8 +62,7 @@ export async function saveTransferTrip(ctx, userId, rallyId, plan) {
 
   return ctx.write(async (trx, emit) => {
     // The caller may have been removed while the engine worked.
-    await lockRally(trx, rallyId);
-    await requireRight(trx, userId, rallyId, 'planTransferTrip');
+    await lockFor(trx, userId, rallyId, 'planTransferTrip');
     const row = await trx
       .insertInto('transferTrips')
       .values({ id: randomUUID(), rallyId, userId, ...columns })
