@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { startPostgres } from '../backend/tests/support/postgres.js';
 
 // Ctrl-C ends the command, and must leave this process to stop the server.
-process.on('SIGINT', () => {});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 
 const [program, ...args] = process.argv.slice(2);
 const postgres = await startPostgres();

@@ -61,7 +61,8 @@ test('a socket closes when its session expires', async () => {
 test('a heartbeat drops the socket that stopped answering', async (t) => {
   t.mock.timers.enable({ apis: ['setInterval'] });
   const beating = await startTestServer();
-  t.after(beating.close);
+  // The other server's timers are real, and only the real clearInterval stops them.
+  t.after(() => beating.close().then(() => t.mock.timers.reset()));
   const person = await beating.signUp();
   const live = await person.connect();
   const dead = new WebSocket(socketUrl(beating), ['bearer', person.token], { autoPong: false });

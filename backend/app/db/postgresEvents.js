@@ -55,13 +55,20 @@ export function createPostgresEvents(config, log) {
       timer = setTimeout(() => listen(listener), RETRY_MS);
     }
 
+    // A connection that only listens would not notice a peer that vanished.
+    function probeLater() {
+      timer = setTimeout(
+        () => connection.query('select 1').then(probeLater, reconnect),
+        PROBE_MS,
+      ).unref();
+    }
+
     connection.on('error', reconnect).on('notification', joiner(listener.onEvents));
     try {
       await connection.connect();
       await connection.query(`listen ${CHANNEL}`);
       listening = true;
-      // A connection that only listens would not notice a peer that vanished.
-      timer = setInterval(() => connection.query('select 1').catch(reconnect), PROBE_MS).unref();
+      probeLater();
     } catch (error) {
       reconnect(error);
     }

@@ -7,8 +7,8 @@ const FRAMES_DIR = new URL('../frames/', import.meta.url);
 const WAITING_FRAMES = 32;
 
 /**
- * Each file in frames/ exports `{type, schema, handle(ctx, userId, frame, reply)}` by default, and
- * may add `onConnect(ctx, userId, reply)`. `reply(frame)` answers that one socket.
+ * Each file in frames/ exports `{type, schema, handle(ctx, userId, frame, reply)}` by default.
+ * `reply(frame)` answers that one socket.
  */
 export async function loadFrameHandlers() {
   const files = await readdir(FRAMES_DIR);
@@ -41,10 +41,6 @@ export function receiveFrames(ctx, { socket, userId, send }, handlers) {
     const { status, code, message, details } = toRefusal(error, ctx.log);
     const clientId = typeof frame?.clientId === 'string' ? frame.clientId : undefined;
     reply({ type: 'error', code, message, status, details, clientId });
-  }
-
-  for (const { onConnect } of handlers) {
-    if (onConnect) inTurn(onConnect, ctx, userId, reply).catch(refuse);
   }
 
   socket.on('message', async (data) => {
