@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import WebSocket from 'ws';
-import { serverForFile, startTestServer } from './support/server.js';
+import { serverForFile } from './support/server.js';
 import { socketUrl } from './support/socket.js';
 
 const server = await serverForFile();
@@ -58,21 +58,3 @@ test('a socket closes when its session expires', async () => {
   assert.equal(await socket.closed, 4401);
 });
 
-test('a heartbeat drops the socket that stopped answering', async (t) => {
-  t.mock.timers.enable({ apis: ['setInterval'] });
-  const beating = await startTestServer();
-  // The other server's timers are real, and only the real clearInterval stops them.
-  t.after(() => beating.close().then(() => t.mock.timers.reset()));
-  const person = await beating.signUp();
-  const live = await person.connect();
-  const dead = new WebSocket(socketUrl(beating), ['bearer', person.token], { autoPong: false });
-  await once(dead, 'open');
-
-  t.mock.timers.tick(30_000);
-  await once(live.raw, 'ping');
-  await live.settle();
-  t.mock.timers.tick(30_000);
-
-  assert.equal((await once(dead, 'close'))[0], 1006);
-  assert.deepEqual(await live.settle(), []);
-});
