@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import Database from 'better-sqlite3';
 import { buildDemoRegion } from '../../app/geo/region/demoRegion.js';
 import { readManifest } from '../../app/geo/region/store.js';
 
@@ -41,16 +40,8 @@ function geoSourceHash() {
 
 async function buildOnce() {
   const dataDir = path.join(CACHE, geoSourceHash());
-  if (readManifest(dataDir)) return dataDir;
-  mkdirSync(dataDir, { recursive: true });
-  // Test files run as parallel processes: one builds, and the others wait here.
-  const lock = new Database(path.join(dataDir, 'build.lock'), { timeout: 600_000 });
-  try {
-    lock.exec('BEGIN EXCLUSIVE');
-    if (!readManifest(dataDir)) await buildDemoRegion({ dataDir });
-  } finally {
-    lock.close();
-  }
+  // Test files run as parallel processes: one builds, and the others wait for it.
+  if (!readManifest(dataDir)) await buildDemoRegion({ dataDir });
   return dataDir;
 }
 

@@ -1,15 +1,20 @@
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buildGraph } from '../routing/buildGraph.js';
+import { loadValhalla } from '../routing/engine.js';
 import { buildIndex } from './buildIndex.js';
 import { replaceRegion } from './store.js';
 
 /**
- * Builds a region and puts it in use. `obtainExtract({scratch, signal, onProgress})` answers with the path of an
- * .osm.pbf, and `onProgress(step, fraction)` hears how far each step is.
+ * Builds a region and puts it in use. `obtainExtract({scratch, signal, onProgress})` answers with
+ * the path of an .osm.pbf, and `onProgress(step, fraction)` hears how far each step is.
  */
-export function importRegion({ dataDir, name, obtainExtract, signal, onProgress = () => {} }) {
-  return replaceRegion(dataDir, async (folder) => {
+export function importRegion(options) {
+  const { dataDir, name, obtainExtract, onlyIfNone, signal, onProgress = () => {} } = options;
+
+  async function build(folder) {
+    // A machine that cannot run the engine should hear so before a long download.
+    await loadValhalla();
     const scratch = path.join(folder, 'scratch');
     await mkdir(scratch);
     const extract = await obtainExtract({ scratch, signal, onProgress });
@@ -18,5 +23,7 @@ export function importRegion({ dataDir, name, obtainExtract, signal, onProgress 
     await buildGraph(job);
     await rm(scratch, { recursive: true });
     return { name, bounds, center };
-  });
+  }
+
+  return replaceRegion(dataDir, build, { onlyIfNone });
 }

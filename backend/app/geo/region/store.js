@@ -1,10 +1,12 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { RegionError } from './RegionError.js';
 
 const BUILD_PREFIX = 'build-';
+const LOCK_RETRY_MS = 200;
 
 const storeOf = (dataDir) => path.resolve(dataDir, 'regions');
 const manifestOf = (dataDir) => path.join(storeOf(dataDir), 'current.json');
@@ -22,12 +24,14 @@ export function readManifest(dataDir) {
 /**
  * Lets `build(folder)` fill a new folder, then makes that the region in use with one rename, so
  * that the old region works until the new one is whole. `build` answers with the manifest's fields.
+ * With `onlyIfNone`, an import that is under way is waited for, and an existing region stays.
  */
-export async function replaceRegion(dataDir, build) {
+export async function replaceRegion(dataDir, build, { onlyIfNone }) {
   const store = storeOf(dataDir);
   await mkdir(store, { recursive: true });
-  const lock = lockStore(store);
+  const lock = await lockStore(store, { wait: onlyIfNone });
   try {
+    if (onlyIfNone && readManifest(dataDir)) return readManifest(dataDir);
     await removeUnusedBuilds(dataDir);
     const folder = await mkdtemp(path.join(store, BUILD_PREFIX));
     const fields = await build(folder);
@@ -44,14 +48,17 @@ export async function replaceRegion(dataDir, build) {
 }
 
 // An SQLite lock ends with its process, however that dies, so there is no stale lock to clear.
-function lockStore(store) {
-  const lock = new Database(path.join(store, 'import.lock'), { timeout: 0 });
-  try {
-    return lock.exec('BEGIN EXCLUSIVE');
-  } catch (error) {
-    lock.close();
-    if (error.code !== 'SQLITE_BUSY') throw error;
-    throw new RegionError('Another import into this data folder is still running.');
+async function lockStore(store, { wait }) {
+  for (;;) {
+    const lock = new Database(path.join(store, 'import.lock'), { timeout: 0 });
+    try {
+      return lock.exec('BEGIN IMMEDIATE');
+    } catch (error) {
+      lock.close();
+      if (error.code !== 'SQLITE_BUSY') throw error;
+      if (!wait) throw new RegionError('Another import into this data folder is still running.');
+    }
+    await setTimeout(LOCK_RETRY_MS);
   }
 }
 

@@ -5,7 +5,6 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { RegionError } from '../region/RegionError.js';
-import { loadValhalla } from './engine.js';
 import { engineConfig } from './engineConfig.js';
 
 const STEP = 'Building the road graph';
@@ -29,6 +28,7 @@ function toolPath(name) {
 }
 
 async function runTool(name, args, { scratch, signal }, onLine = () => {}) {
+  signal?.throwIfAborted();
   const tool = spawn(toolPath(name), args, { cwd: scratch });
   const stop = () => tool.kill();
   signal?.addEventListener('abort', stop);
@@ -47,7 +47,6 @@ async function runTool(name, args, { scratch, signal }, onLine = () => {}) {
 
 export async function buildGraph(job) {
   const { extract, folder, scratch, onProgress } = job;
-  await loadValhalla();
   const config = engineConfig(folder);
   config.logging = { type: 'std_out', color: false };
   // Country borders tell the builder the driving side and each country's access rules.

@@ -1,3 +1,4 @@
+import { access } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import { Refusal } from '#domain/refusal.js';
 import { engineConfig } from './engineConfig.js';
@@ -21,11 +22,19 @@ export async function loadValhalla() {
   }
 }
 
+async function createActor(folder) {
+  const config = engineConfig(folder);
+  // Without its graph, Valhalla would answer that there is no road near any point.
+  await access(config.mjolnir.tile_dir);
+  const { Actor } = await loadValhalla();
+  return new Actor(config);
+}
+
 export function openEngine(folder, log) {
   let actor;
 
   async function call(action, request) {
-    actor ??= loadValhalla().then(({ Actor }) => new Actor(engineConfig(folder)));
+    actor ??= createActor(folder);
     try {
       return await (await actor)[action](request);
     } catch (error) {

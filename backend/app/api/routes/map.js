@@ -1,0 +1,42 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { regionShape, tileParams, tileQuery } from '../../schemas/geo.js';
+import { readRegion } from '../../services/geo/region.js';
+
+export default async function mapRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    '/region',
+    {
+      config: { open: true },
+      schema: { summary: 'The map region that the server holds', response: { 200: regionShape } },
+    },
+    async () => readRegion(ctx),
+  );
+
+  function serveTiles(path, summary, gzippedTile) {
+    app.get(
+      `${path}/:z/:x/:y`,
+      { config: { open: true }, schema: { summary, params: tileParams, querystring: tileQuery } },
+      async ({ params, query, headers }, reply) => {
+        const isVersioned = query.v === readRegion(ctx).builtAt;
+        const bytes = await gzippedTile(params);
+        reply.header(
+          'cache-control',
+          `public, max-age=${isVersioned ? '31536000, immutable' : 300}`,
+        );
+        if (bytes.length === 0) return reply.code(204).send();
+        reply.type('application/vnd.mapbox-vector-tile').header('vary', 'accept-encoding');
+        return headers['accept-encoding']?.includes('gzip')
+          ? reply.header('content-encoding', 'gzip').send(bytes)
+          : reply.send(await promisify(gunzip)(bytes));
+      },
+    );
+  }
+
+  serveTiles('/tiles', 'A vector tile of the drivable roads', (tile) => ctx.geo.roadTile(tile));
+  serveTiles('/labels', 'A vector tile of names, water, woods and borders', (tile) =>
+    ctx.geo.labelTile(tile),
+  );
+}

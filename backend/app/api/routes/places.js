@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { pinShape, placeShape, pointQuery, searchQuery } from '../../schemas/geo.js';
+import { RATE_LIMITS } from '../rateLimits.js';
+
+export default async function placeRoutes(app) {
+  const { geo } = app.ctx;
+
+  app.get(
+    '/places',
+    {
+      config: { rateLimit: RATE_LIMITS.search },
+      schema: {
+        summary: 'Search places as you type, or read pasted coordinates',
+        querystring: searchQuery,
+        response: { 200: z.array(placeShape) },
+      },
+    },
+    ({ query: { q, lat, lon } }) => geo.searchPlaces(q, lat === undefined ? null : { lat, lon }),
+  );
+
+  app.get(
+    '/places/nearby',
+    {
+      config: { rateLimit: RATE_LIMITS.search },
+      schema: {
+        summary: 'Name a pin after the place or road that it is on',
+        querystring: pointQuery,
+        response: { 200: pinShape },
+      },
+    },
+    ({ query }) => geo.placeAt(query),
+  );
+}

@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { latitude, longitude, text } from '#domain/fields.js';
+
+/** Room for a pasted map link. */
+const QUERY_CHARS = 1000;
+const DEEPEST_TILE_ZOOM = 22;
+
+/** `z.coerce` would read an empty parameter as 0. */
+const inUrl = (schema) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+    schema,
+  );
+
+export const pointQuery = z.object({ lat: inUrl(latitude), lon: inUrl(longitude) });
+
+export const searchQuery = pointQuery
+  .partial()
+  .extend({ q: text('The search', QUERY_CHARS) })
+  .refine(
+    ({ lat, lon }) => (lat === undefined) === (lon === undefined),
+    'Give both lat and lon, or neither.',
+  );
+
+export const tileParams = z
+  .object({
+    z: inUrl(z.int().min(0).max(DEEPEST_TILE_ZOOM)),
+    x: inUrl(z.int().min(0)),
+    y: inUrl(z.int().min(0)),
+  })
+  .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'There is no such tile.');
+
+export const tileQuery = z.object({
+  v: z.string().max(40).optional().describe("The region's builtAt. With it, a tile may be kept."),
+});
+
+const point = z.object({ lat: z.number(), lon: z.number() });
+
+export const placeShape = point.extend({
+  name: z.string(),
+  type: z.string().describe('The stop type to suggest'),
+  locality: z.string(),
+  details: z
+    .object({
+      address: z.string(),
+      phone: z.string(),
+      website: z.string(),
+      openingHours: z.string(),
+    })
+    .partial(),
+});
+
+export const pinShape = placeShape.extend({ road: z.string().nullable() });
+
+export const regionShape = z.object({
+  name: z.string(),
+  bounds: z.array(z.number()).describe('West, south, east and north'),
+  center: point,
+  builtAt: z.string(),
+});
