@@ -54,6 +54,13 @@ function runCommand(...args) {
   return { child, ended: once(child, 'close').then(([status]) => ({ status, output })) };
 }
 
+async function startStalledImport() {
+  const command = runCommand(urlOf('stalls'));
+  const early = await Promise.race([once(downloads, 'request'), command.ended]);
+  assert.equal(early.output, undefined);
+  return command;
+}
+
 const entities = testlandEntities();
 const damaged = Buffer.from(whole).fill(7, whole.length >> 1, (whole.length >> 1) + 40);
 
@@ -90,8 +97,7 @@ test('an import that is stopped at any step leaves nothing behind', async () => 
 
 test('Ctrl-C says what stays in use, and meanwhile a second import is refused', () =>
   assertLeavesRegionWorking(async () => {
-    const { child, ended } = runCommand(urlOf('stalls'));
-    await once(downloads, 'request');
+    const { child, ended } = await startStalledImport();
     await assert.rejects(load(extract), /Another import/);
     child.kill('SIGINT');
     const { status, output } = await ended;
@@ -101,8 +107,7 @@ test('Ctrl-C says what stays in use, and meanwhile a second import is refused', 
 
 test('after a killed import the old region works, and the next import takes over', async () => {
   await assertLeavesRegionWorking(async () => {
-    const { child, ended } = runCommand(urlOf('stalls'));
-    await once(downloads, 'request');
+    const { child, ended } = await startStalledImport();
     child.kill('SIGKILL');
     await ended;
   });
