@@ -50,3 +50,9 @@ export async function rallyWith(server, standings = {}, fields = {}) {
   }
   return { rally, ...people };
 }
+
+export const membersOf = (viewer, rallyId) => viewer.ok.get(`/rallies/${rallyId}/members`);
+
+/** `actor` asks for a change to the membership of `person`. Gives `{status, body}`. */
+export const changeMember = (actor, person, change) =>
+  actor.patch(`/memberships/${person.membershipId}`, change);
