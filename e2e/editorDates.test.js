@@ -21,7 +21,10 @@ const ana = await app.signUp('Ana');
 
 const seeDays = (page, labels) =>
   eventually(
-    () => page.getByRole('button', { name: /^Day \d+,/ }).evaluateAll((nodes) => nodes.map((node) => node.ariaLabel)),
+    () =>
+      page
+        .getByRole('button', { name: /^Day \d+,/ })
+        .evaluateAll((nodes) => nodes.map((node) => node.ariaLabel)),
     labels,
   );
 
@@ -52,7 +55,11 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiriti
     const elsewhere = await app.open(t, ana, editorPath({ id }), { timezoneId: 'Europe/Andorra' });
     await page.reload();
     for (const device of [page, elsewhere]) {
-      await seeDays(device, ['Day 1, Saturday 27 March', 'Day 2, Sunday 28 March', 'Day 3, Monday 29 March']);
+      await seeDays(device, [
+        'Day 1, Saturday 27 March',
+        'Day 2, Sunday 28 March',
+        'Day 3, Monday 29 March',
+      ]);
       await see(stopRow(device, 'Quay'), '09:00');
     }
     await page.goto(`/rallies/${id}/roadbook`);
@@ -70,7 +77,9 @@ async function fiveFilledDays(t) {
   const seeSaved = (days) =>
     eventually(async () => {
       const draft = await draftOf(ana, rally);
-      return draft.days.map(({ date, stops }) => date.slice(8) + stops.map(({ name }) => name)).join(' ');
+      return draft.days
+        .map(({ date, stops }) => date.slice(8) + stops.map(({ name }) => name))
+        .join(' ');
     }, days);
   return { page, seeSaved };
 }

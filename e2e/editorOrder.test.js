@@ -31,7 +31,8 @@ async function planned(stops) {
   const { rally, owner, ben } = await rallyWith(app.server, { ben: 'admin' });
   const day = await planDay(owner, rally, stops);
   const savedDay = async () => (await draftOf(owner, rally)).days[0];
-  const seeSaved = (names) => eventually(async () => (await savedDay()).stops.map(({ name }) => name), names);
+  const seeSaved = (names) =>
+    eventually(async () => (await savedDay()).stops.map(({ name }) => name), names);
   return { rally, owner, ben, day, savedDay, seeSaved, path: editorPath(rally) };
 }
 
@@ -49,7 +50,10 @@ test('D dragged to the top is D, A, B, C in editor, roadbook and map after a rel
   assert.deepEqual(kept((await savedDay()).stops), kept(day.stops));
 
   await page.goto(`/rallies/${rally.id}/roadbook`);
-  await eventually(() => page.getByText(/^About [A-D]$/).allTextContents(), order.map((name) => `About ${name}`));
+  await eventually(
+    () => page.getByText(/^About [A-D]$/).allTextContents(),
+    order.map((name) => `About ${name}`),
+  );
   await openTab(page, 'Map');
   const markers = page.getByTestId(/^marker-/);
   await eventually(
@@ -60,7 +64,10 @@ test('D dragged to the top is D, A, B, C in editor, roadbook and map after a rel
 
 test('a finger drags a stop too', async (t) => {
   const { owner, seeSaved, path } = await planned(ABCD.slice(0, 3));
-  const page = await app.open(t, owner, path, { hasTouch: true, viewport: { width: 390, height: 1400 } });
+  const page = await app.open(t, owner, path, {
+    hasTouch: true,
+    viewport: { width: 390, height: 1400 },
+  });
   await dragStop(page, 'C', 'B', 'finger');
   await seeSaved(['A', 'C', 'B']);
 });
@@ -77,7 +84,12 @@ test('a drag that cannot be saved goes back', async (t) => {
 test('a reorder that parts a pair says how many waypoints go, and Undo brings them back', async (t) => {
   const { rally, owner, day, savedDay, seeSaved, path } = await planned(ABCD);
   const waypoints = [PLACES.palace, PLACES.plaza];
-  await sendEdit(owner, rally, { type: 'shapeStage', dayId: day.id, stageId: day.stages[0].id, waypoints });
+  await sendEdit(owner, rally, {
+    type: 'shapeStage',
+    dayId: day.id,
+    stageId: day.stages[0].id,
+    waypoints,
+  });
   const page = await app.open(t, owner, path);
   await selectStop(page, 'B');
   await press(page, 'Move down');
@@ -90,7 +102,9 @@ test('a reorder that parts a pair says how many waypoints go, and Undo brings th
 
 test('two editors on one revision: one adds X, the other reorders, and X survives', async (t) => {
   const { owner, ben, seeSaved, path } = await planned(ABCD.slice(0, 3));
-  const [olgas, bens] = await Promise.all([owner, ben].map((person) => app.open(t, person, path, { size: 'laptop' })));
+  const [olgas, bens] = await Promise.all(
+    [owner, ben].map((person) => app.open(t, person, path, { size: 'laptop' })),
+  );
   // Ben's reorder is made first and arrives last.
   const held = new Promise((hold) => bens.route('**/edits', hold, { times: 1 }));
   await selectStop(bens, 'C');
@@ -129,7 +143,9 @@ test("two editors in one stop keep each other's fields, and replace one only kno
 test('a day of 40 stops scrolls and drags to its end, and refuses a 41st by name of the limit', async (t) => {
   const { lat, lon } = PLACES.stadium;
   const names = Array.from({ length: 40 }, (_, at) => `Stop ${at + 1}`);
-  const { owner, seeSaved, path } = await planned(names.map((name, at) => ({ name, lat, lon: lon + at / 1000 })));
+  const { owner, seeSaved, path } = await planned(
+    names.map((name, at) => ({ name, lat, lon: lon + at / 1000 })),
+  );
   const page = await app.open(t, owner, path, { size: 'laptop' });
   await page.getByRole('button', { name: 'Add a stop' }).scrollIntoViewIfNeeded();
   await dragStop(page, 'Stop 40', 'Stop 39');

@@ -48,13 +48,17 @@ test('Acceptance check 5: three stops give two stages, whose sum is the day tota
 
   await eventually(async () => (await savedDay()).stages.map(({ stale }) => stale), [false, false]);
   const { stages } = await savedDay();
-  const figures = (distanceM, durationS) => `${formatDistance(distanceM)} · ${formatDuration(durationS)}`;
+  const figures = (distanceM, durationS) =>
+    `${formatDistance(distanceM)} · ${formatDuration(durationS)}`;
   for (const [at, { distanceM, durationS }] of stages.entries()) {
     assert.ok(distanceM > 1000 && durationS > 60);
     await see(page.getByTestId('stage-row').nth(at), figures(distanceM, durationS));
   }
   const [first, second] = stages;
-  await see(dayCard(page, 1), figures(first.distanceM + second.distanceM, first.durationS + second.durationS));
+  await see(
+    dayCard(page, 1),
+    figures(first.distanceM + second.distanceM, first.durationS + second.durationS),
+  );
   await assertAccessible(page);
 });
 
@@ -81,7 +85,8 @@ test('a long press drops a pin that is named after what is near, and the pin can
 
 test('list and map select each other on a laptop', async (t) => {
   const { page } = await editing(t, [[port, stadium, carrasco]]);
-  const marker = ({ name }, pressed) => page.getByRole('button', { name: `Stop: ${name}`, pressed });
+  const marker = ({ name }, pressed) =>
+    page.getByRole('button', { name: `Stop: ${name}`, pressed });
   await selectStop(page, stadium.name);
   await marker(stadium, true).waitFor();
   await marker(carrasco, false).click();
@@ -115,7 +120,10 @@ test('a failed save keeps the form, and a second try adds the stop once', async 
   assert.equal(await field(page, 'Note').inputValue(), 'Gate 4');
   await press(page, 'Add stop');
   await sheetClosed(page);
-  assert.deepEqual((await savedDay()).stops.map(({ note }) => note), ['Gate 4']);
+  assert.deepEqual(
+    (await savedDay()).stops.map(({ note }) => note),
+    ['Gate 4'],
+  );
 });
 
 test("Home, H then last night's hotel, Home is two stages, and the start follows the hotel", async (t) => {
@@ -154,10 +162,15 @@ test('H, X, H is two stages, and a day with only H is 0 km and can be published'
   await openDay(page, 2);
   await see(dayCard(page, 2), '0.0 km · 0 min');
   await press(page, 'Publish');
-  await dialog(page).getByRole('button', { name: /^Publish/ }).click();
+  await dialog(page)
+    .getByRole('button', { name: /^Publish/ })
+    .click();
   await eventually(async () => (await ana.get(`/rallies/${rally.id}/program`)).status, 200);
   const { days } = await ana.ok.get(`/rallies/${rally.id}/program`);
-  assert.deepEqual(days.map(({ stages }) => stages.length), [2, 0, 0]);
+  assert.deepEqual(
+    days.map(({ stages }) => stages.length),
+    [2, 0, 0],
+  );
   assert.equal(days[1].distanceM, 0);
   await button(page, 'Add a stop').waitFor();
 });

@@ -31,11 +31,13 @@ export async function eventually(read, expected) {
 export const seeStops = (page, names) =>
   eventually(
     () =>
-      page.getByTestId('stop-name').evaluateAll((nodes) =>
-        nodes
-          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-          .map((node) => node.textContent),
-      ),
+      page
+        .getByTestId('stop-name')
+        .evaluateAll((nodes) =>
+          nodes
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((node) => node.textContent),
+        ),
     names,
   );
 
@@ -64,7 +66,8 @@ const POINTERS = {
   }),
   async finger(page) {
     const devtools = await page.context().newCDPSession(page);
-    const touch = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const touch = (type, touchPoints) =>
+      devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
     return {
       down: (point) => touch('touchStart', [point]),
       move: (point) => touch('touchMove', [point]),

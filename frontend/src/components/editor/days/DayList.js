@@ -30,7 +30,7 @@ export function DayList({ openDay, selectedId, dayMap }) {
     <ScrollingContext value={scrolling}>
       <Animated.ScrollView {...scrollProps} contentContainerStyle={{ paddingBottom: clearance }}>
         <View ref={contentRef} collapsable={false} style={styles.list}>
-          <RallySummary />
+          <RallySummary openDay={openDay} />
           {draft.days.map((day) => (
             <DayCard key={day.id} day={day} stay={stays[day.index]} open={day === openDay}>
               <DayPlan day={day} stays={stays} selectedId={selectedId} map={dayMap} />

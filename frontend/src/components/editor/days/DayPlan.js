@@ -5,7 +5,6 @@ import { useUnits } from '../../../stores/preferencesStore.js';
 import { makeStyles } from '../../../theme/index.js';
 import { Row } from '../../layout/Row.js';
 import { Stack } from '../../layout/Stack.js';
-import { TotalsLine } from '../../program/TotalsLine.js';
 import { UpdateRoutesButton } from '../../program/UpdateRoutesButton.js';
 import { Button } from '../../ui/Button.js';
 import { Icon } from '../../ui/Icon.js';
@@ -13,6 +12,7 @@ import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';
 import { useControls, useOpenDraft } from '../editorContext.js';
 import { HotelOffer } from './HotelOffer.js';
+import { LabelledTotals } from './LabelledTotals.js';
 import { StopList } from './StopList.js';
 
 const ADVICE_BY_STOP_COUNT = [
@@ -65,7 +65,7 @@ export function DayPlan({ day, stays, selectedId, map }) {
       </Row>
       {(day.stops.length > 0 || stay) && (
         <Stack gap="sm" style={styles.foot}>
-          {day.stops.length > 0 && <TotalsLine days={[day]} />}
+          {day.stops.length > 0 && <LabelledTotals label="Day total" days={[day]} />}
           {stay && (
             <Row>
               <Icon name="bed" size={14} color="textSoft" />

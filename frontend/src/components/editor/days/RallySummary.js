@@ -1,17 +1,19 @@
+import { totalsOf } from '@rally-roadbook/domain/program/stageRoutes.js';
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../layout/Row.js';
 import { Stack } from '../../layout/Stack.js';
-import { TotalsLine } from '../../program/TotalsLine.js';
 import { UpdateRoutesButton } from '../../program/UpdateRoutesButton.js';
 import { Chip } from '../../ui/Chip.js';
 import { useControls, useOpenDraft } from '../editorContext.js';
+import { LabelledTotals } from './LabelledTotals.js';
 
 /** What concerns the whole rally, above its days. */
-export function RallySummary() {
+export function RallySummary({ openDay }) {
   const navigation = useNavigation();
   const { days } = useOpenDraft();
   const { rallyId, openSheet } = useControls();
-  const staleDays = days.filter((day) => day.stages.some((stage) => stage.stale));
+  // The open day has a button of its own.
+  const staleElsewhere = totalsOf(days.filter((day) => day !== openDay)).incomplete;
 
   return (
     <Stack gap="sm">
@@ -23,8 +25,10 @@ export function RallySummary() {
         />
         <Chip icon="road" label="Road options" onPress={() => openSheet({ kind: 'roadOptions' })} />
       </Row>
-      {days.some((day) => day.stages.length > 0) && <TotalsLine days={days} />}
-      {staleDays.length > 1 && <UpdateRoutesButton rallyId={rallyId} />}
+      {days.some((day) => day.stages.length > 0) && (
+        <LabelledTotals label="Whole rally" days={days} />
+      )}
+      {staleElsewhere && <UpdateRoutesButton rallyId={rallyId} />}
     </Stack>
   );
 }

@@ -38,11 +38,11 @@ export function StageRow({ dayId, color, stage, flags, names: [from, to], select
           <Icon name="plus" size={11} color="primary" />
         </View>
       </Touchable>
-      <View style={[styles.stage, selected && styles.selected]}>
+      <View style={styles.stage}>
         <Touchable
           label={`Shape the route from ${from} to ${to}: ${figures}`}
           onPress={() => navigation.navigate('RouteEditor', { rallyId, stageId: stage.id })}
-          style={styles.link}
+          style={[styles.link, selected && styles.selected]}
         >
           <Text
             variant="smallStrong"
@@ -86,13 +86,16 @@ const useStyles = makeStyles(({ colors, radius, size, space, tones }) => ({
     borderColor: colors.fieldLine,
     backgroundColor: colors.card,
   },
-  stage: {
-    flex: 1,
+  stage: { flex: 1, gap: space.xs },
+  selected: { backgroundColor: tones.info.fill },
+  link: {
     paddingHorizontal: 10,
     borderRadius: radius.sm,
     backgroundColor: colors.ground,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
   },
-  selected: { backgroundColor: tones.info.fill },
-  link: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   figures: { flex: 1 },
 }));

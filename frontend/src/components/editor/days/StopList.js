@@ -14,10 +14,24 @@ import { StageRow } from './StageRow.js';
 import { StopRow } from './StopRow.js';
 
 // Compared by value: the server's answer replaces the whole day, yet an edit changes few rows.
-const Entry = memo(function Entry({ dayId, color, stop, times, stage, flags, nextName, selected }) {
+const Entry = memo(function Entry({
+  dayId,
+  color,
+  stop,
+  times,
+  first,
+  stage,
+  flags,
+  nextName,
+  selected,
+}) {
   return (
     <>
-      <StopRow {...{ dayId, color, stop, times }} last={!stage} selected={selected === 'stop'} />
+      <StopRow
+        {...{ dayId, color, stop, times, first }}
+        last={!stage}
+        selected={selected === 'stop'}
+      />
       {stage && (
         <StageRow
           {...{ dayId, color, stage, flags }}
@@ -41,6 +55,7 @@ function entriesOf(day, { color, units, selectedId }) {
       color,
       stop,
       times: timetable[order],
+      first: order === 0,
       stage,
       flags: stage && flagsOn(day, stage, units),
       nextName: day.stops[order + 1]?.name,

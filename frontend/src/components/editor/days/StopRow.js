@@ -1,6 +1,3 @@
-import { formatDuration } from '@rally-roadbook/domain/format.js';
-import { shownDetails, stayOf, STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
-import { formatTimetableTime } from '@rally-roadbook/domain/program/timetable.js';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { makeStyles } from '../../../theme/index.js';
@@ -12,47 +9,29 @@ import { Text } from '../../ui/Text.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useControls } from '../editorContext.js';
 import { Rail } from './Rail.js';
+import { clockChangeLine, detailsLine, leadingTime, timetableLine, typeLine } from './stopLines.js';
 import { StopTools } from './StopTools.js';
 
-function timetableLine(stop, { arrival, departure, departureIsEstimate }, last) {
-  const leaves = departure !== null && !last;
-  return [
-    arrival !== null && `Arrives about ${formatTimetableTime(arrival)}`,
-    stayOf(stop) > 0 && `Stays ${formatDuration(stayOf(stop) * 60)}`,
-    leaves && `Leaves ${departureIsEstimate ? 'about ' : ''}${formatTimetableTime(departure)}`,
-  ];
-}
-
-const detailsLine = (stop) => [
-  STOP_TYPES[stop.type].label,
-  stop.linkedStopId && 'Follows the hotel',
-  ...shownDetails(stop).map(({ kind, label, text }) =>
-    kind === 'choice' ? text : `${label}: ${text}`,
-  ),
-];
-
-const clockChange = (minutes) =>
-  `Clocks go ${minutes > 0 ? 'forward' : 'back'} ${formatDuration(Math.abs(minutes) * 60)}`;
-
-function Line({ parts, lines }) {
-  const text = parts.filter(Boolean).join(' · ');
-  if (!text) return null;
+function Line({ children, color = 'textSoft', lines }) {
+  if (!children) return null;
   return (
-    <Text variant="small" color="textSoft" numberOfLines={lines}>
-      {text}
+    <Text variant="small" color={color} numberOfLines={lines}>
+      {children}
     </Text>
   );
 }
 
 /** A stop with its timetable. Selected, it shows its text in full, and its tools. */
-export function StopRow({ dayId, color, stop, times, last, selected }) {
+export function StopRow({ dayId, color, stop, times, first, last, selected }) {
   const styles = useStyles();
   const { select, openSheet } = useControls();
   const lines = selected ? undefined : 2;
+  const time = leadingTime(times);
 
   return (
     <View testID="stop-row" style={[styles.row, selected && styles.selected]}>
-      {!last && !selected && <Rail color={color} style={styles.rail} />}
+      {!first && !selected && <Rail color={color} style={styles.railIn} />}
+      {!last && !selected && <Rail color={color} style={styles.railOut} />}
       <Touchable
         aria-expanded={selected}
         onPress={() => select(selected ? null : stop.id)}
@@ -61,24 +40,25 @@ export function StopRow({ dayId, color, stop, times, last, selected }) {
         <StopDisc type={stop.type} />
         <View style={styles.words}>
           <View style={styles.title}>
-            {times.planned !== null && (
-              <Text variant="smallStrong" color="label">
-                {formatTimetableTime(times.planned)}
-              </Text>
-            )}
+            <Text variant="small" color="textSoft">
+              {time && (
+                <Text variant="smallStrong" color={times.planned === null ? 'textSoft' : 'label'}>
+                  {time}
+                </Text>
+              )}
+              {time ? ` · ${typeLine(stop)}` : typeLine(stop)}
+            </Text>
             <Text variant="strong" testID="stop-name">
               {stop.name}
             </Text>
           </View>
-          <Line parts={detailsLine(stop)} lines={lines} />
-          <Line parts={timetableLine(stop, times, last)} />
-          {!!stop.note && (
-            <Text variant="small" numberOfLines={lines}>
-              {stop.note}
-            </Text>
-          )}
+          <Line>{timetableLine(stop, times, last)}</Line>
+          <Line lines={lines}>{detailsLine(stop)}</Line>
+          <Line lines={lines} color="text">
+            {stop.note}
+          </Line>
           {times.clockChangeMin !== 0 && (
-            <Pill tone="info" icon="earth-europe" label={clockChange(times.clockChangeMin)} />
+            <Pill tone="info" icon="earth-europe" label={clockChangeLine(times.clockChangeMin)} />
           )}
           {times.warning && (
             <Pill tone="warning" icon="clock" label={times.warning} style={styles.warning} />
@@ -105,7 +85,8 @@ export function StopRow({ dayId, color, stop, times, last, selected }) {
 const useStyles = makeStyles(({ colors, radius, size, space, tones }) => ({
   row: { borderRadius: radius.md, backgroundColor: colors.card },
   selected: { backgroundColor: tones.info.fill },
-  rail: { top: size.target },
+  railIn: { height: space.md },
+  railOut: { top: size.target },
   body: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -3,18 +3,18 @@ import { Stack } from '../../layout/Stack.js';
 import { Chip } from '../../ui/Chip.js';
 import { Text } from '../../ui/Text.js';
 
-/** One of `options`, each `{value, label, icon?, color?}`. Unless `required`, a second press clears it. */
-export function ChoiceField({ label, options, required, value, onChange }) {
+/** At most one of `choices`, a map from value to label. A second press clears it. */
+export function ChoiceField({ label, choices, value, onChange }) {
   return (
     <Stack gap="sm" role="group" aria-label={label}>
       <Text variant="label">{label}</Text>
       <Row wrap>
-        {options.map(({ value: own, ...chip }) => (
+        {Object.entries(choices).map(([own, words]) => (
           <Chip
             key={own}
-            {...chip}
+            label={words}
             selected={own === value}
-            onPress={() => onChange(own === value && !required ? '' : own)}
+            onPress={() => onChange(own === value ? '' : own)}
           />
         ))}
       </Row>

@@ -1,13 +1,12 @@
 import { DETAIL_FIELDS, STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../../theme/index.js';
+import { makeStyles } from '../../../theme/index.js';
 import { FormField } from '../../ui/FormField.js';
 import { ChoiceField } from './ChoiceField.js';
 import { suggestedStay } from './stopForm.js';
 import { TypedTimeField } from './TypedTimeField.js';
-
-const optionsOf = (choices) => Object.entries(choices).map(([value, label]) => ({ value, label }));
+import { TypeField } from './TypeField.js';
 
 const PROPS_OF_KIND = {
   text: {},
@@ -19,34 +18,16 @@ const PROPS_OF_KIND = {
   choice: { as: ChoiceField },
 };
 
-const HALF_WIDTH_KINDS = ['time'];
-
 /** The fields of a stop, which follow its type. Enter in a one-line field calls `onSubmit`. */
 export function StopFields({ control, onSubmit }) {
   const styles = useStyles();
-  const { stopColors } = useTheme();
   const type = useWatch({ control, name: 'type' });
   const { timeLabel, hasStay, fields } = STOP_TYPES[type];
   const shared = { control, autoComplete: 'off', onSubmitEditing: onSubmit };
-  const types = Object.entries(STOP_TYPES).map(([value, { label, icon }]) => ({
-    value,
-    label,
-    icon,
-    color: stopColors[value],
-  }));
 
   return (
     <View style={styles.fields}>
-      <View style={styles.whole}>
-        <FormField
-          control={control}
-          name="type"
-          label="Type"
-          as={ChoiceField}
-          options={types}
-          required
-        />
-      </View>
+      <FormField control={control} name="type" as={TypeField} style={styles.whole} />
       <FormField {...shared} name="name" label="Name" style={styles.whole} />
       <FormField
         {...shared}
@@ -68,14 +49,14 @@ export function StopFields({ control, onSubmit }) {
       {fields.map((key) => {
         const { label, kind, choices } = DETAIL_FIELDS[key];
         return (
-          <View key={key} style={HALF_WIDTH_KINDS.includes(kind) ? styles.half : styles.whole}>
+          <View key={key} style={kind === 'time' ? styles.half : styles.whole}>
             <FormField
               {...shared}
               name={`details.${key}`}
               label={label}
               inputStyle={kind === 'longText' && styles.twoLines}
               {...PROPS_OF_KIND[kind]}
-              {...(choices && { options: optionsOf(choices) })}
+              {...(choices && { choices })}
             />
           </View>
         );

@@ -11,7 +11,7 @@ export function TypedTimeField({ value, onChange, onBlur, ...props }) {
 
   return (
     <TextField
-      placeholder="Such as 9:30"
+      placeholder="hh:mm"
       keyboardType="numbers-and-punctuation"
       autoCapitalize="none"
       autoCorrect={false}
