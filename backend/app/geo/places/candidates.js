@@ -5,7 +5,11 @@ const PER_SCOPE = 25;
 const MOST_COMPLETIONS = 30;
 /** Shorter words, and their slips, begin so many others that only whole words are tried. */
 const SHORTEST_SLIPPED_PREFIX = 6;
+const MOST_LETTERS = 40;
 const LAST_CHARACTER = '\u{10ffff}';
+
+/** Latin, Greek, Cyrillic and most other alphabets each lie in a block of 256 code points. */
+const scriptOf = (text) => text.codePointAt(0) >> 8;
 
 const anyOf = (expressions) => `(${expressions.join(' OR ')})`;
 const quoted = (term) => `"${term}"`;
@@ -15,7 +19,7 @@ const quoted = (term) => `"${term}"`;
  * are the most important, and is asked again in widening squares around the searcher.
  */
 export function openCandidates(db) {
-  const alphabet = db.prepare('SELECT letter FROM alphabet').pluck().all();
+  const alphabet = db.prepare('SELECT letter FROM alphabet ORDER BY rowid').pluck().all();
   const matching = db
     .prepare(`SELECT rowid FROM place_terms WHERE place_terms MATCH ? LIMIT ${PER_SCOPE}`)
     .pluck();
@@ -65,7 +69,8 @@ export function openCandidates(db) {
   return {
     /** The words in the region's names that are one slip from `word`, or from their beginning. */
     correctionsOf(word) {
-      const starts = slipsOf(word, alphabet).map((slip) => MARK.name + slip);
+      const letters = alphabet.filter((letter) => scriptOf(letter) === scriptOf(word));
+      const starts = slipsOf(word, letters.slice(0, MOST_LETTERS)).map((slip) => MARK.name + slip);
       const ending = word.length >= SHORTEST_SLIPPED_PREFIX ? LAST_CHARACTER : '';
       return known(starts, ending).map((term) => term.slice(1));
     },

@@ -1,3 +1,4 @@
+import { isInBox } from '../boxes.js';
 import { nearestRoads, PUBLIC_ROADS } from '../routing/nearestRoads.js';
 
 /** Beyond this, a road says nothing about where a pin is. */
@@ -6,9 +7,9 @@ const BESIDE_ROAD_M = 150;
 const formatCoordinates = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 /** A pin as a search result that keeps its position, named after its place, road or area. */
-export async function describePin(engine, places, point) {
+export async function describePin({ engine, places, bounds }, point) {
   const { place, locality } = places.at(point);
-  const [nearest] = await nearestRoads(engine, [point], PUBLIC_ROADS);
+  const [nearest] = isInBox(bounds, point) ? await nearestRoads(engine, [point], PUBLIC_ROADS) : [];
   const road = nearest && nearest.distanceM <= BESIDE_ROAD_M ? nearest.name : null;
   const name = road ?? (locality ? `Near ${locality}` : formatCoordinates(point));
   return { name, type: 'stop', locality, details: {}, ...place, ...point, road };

@@ -6,7 +6,6 @@ import { localityFinder } from './localities.js';
 import { LONGEST_INDEXED_PREFIX, MARK, termsOf } from './terms.js';
 
 const STEP = 'Indexing places';
-const ALPHABET_SIZE = 60;
 
 // From two letters up, each with the term's mark before it.
 const prefixLengths = Array.from({ length: LONGEST_INDEXED_PREFIX - 1 }, (_, at) => at + 3);
@@ -28,8 +27,8 @@ const FINISH_INDEX = `
   INSERT INTO vocabulary SELECT term, doc FROM all_terms
     WHERE substr(term, 1, 1) IN ('${MARK.name}', '${MARK.locality}');
   INSERT INTO alphabet SELECT substr(term, at.value, 1) AS letter
-    FROM vocabulary, json_each('[2, 3, 4]') AS at WHERE letter > '9'
-    GROUP BY letter ORDER BY count(*) DESC LIMIT ${ALPHABET_SIZE}`;
+    FROM vocabulary, json_each('[2, 3, 4, 5, 6, 7, 8, 9]') AS at WHERE letter > '9'
+    GROUP BY letter ORDER BY count(*) DESC`;
 
 // A street is mapped in many pieces. One stands for all that lie within a few kilometres.
 const DISTINCT_PLACES = `

@@ -40,7 +40,14 @@ function nearestSegment(line, lat, lon, { kx, ky }) {
   return { distanceM: Math.sqrt(best), segment };
 }
 
-const samePosition = (a, b) => a[0] === b[0] && a[1] === b[1];
+/** Directions are compared, not positions, because a waypoint adds a position to only one pass. */
+function lieTheSameWay(origin, a, b) {
+  const angleTo = ([lat, lon]) => Math.atan2(lat - origin[0], lon - origin[1]);
+  return Math.cos(angleTo(a) - angleTo(b)) > 0.995;
+}
+
+/** One number for a position of six decimals, which is quicker to look up than text. */
+const keyOf = ([lat, lon]) => (Math.round(lat * 1e6) % 1e7) * 4e8 + Math.round(lon * 1e6);
 
 /** The stretches that begin by driving a segment and end by driving it back, outermost first. */
 function outAndBackStretches(line) {
@@ -52,9 +59,9 @@ function outAndBackStretches(line) {
   for (let back = 0; back < line.length - 1; back++) {
     const [from, to] = [line[back], line[back + 1]];
     const lengthM = ruler.distance([from[1], from[0]], [to[1], to[0]]);
-    const out = lastVisit.get(to[0] * 1000 + to[1]);
-    const isRetraced = out !== undefined && samePosition(line[out + 1], from);
-    lastVisit.set(from[0] * 1000 + from[1], back);
+    const out = lastVisit.get(keyOf(to));
+    const isRetraced = out !== undefined && lieTheSameWay(to, line[out + 1], from);
+    lastVisit.set(keyOf(from), back);
     drivenM.push(drivenM[back] + lengthM);
     retracedM.push(retracedM[back] + (isRetraced ? lengthM : 0));
     if (!isRetraced) continue;
