@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import WebSocket from 'ws';
 import { serverForFile } from './support/server.js';
@@ -20,6 +22,16 @@ test('the handshake is refused with no token, a wrong one or one in the address'
   const url = socketUrl(server);
   for (const attempt of [[url], [url, ['bearer', 'made-up']], [`${url}?token=${token}`]]) {
     await assert.rejects(once(new WebSocket(...attempt), 'open'), /401/);
+  }
+});
+
+test('the server hangs up on a handshake that it refuses', async () => {
+  for (const path of ['/api/v1/ws', '/api/v1/elsewhere']) {
+    const connection = connect(new URL(server.url).port, '127.0.0.1');
+    connection.write(
+      `GET ${path} HTTP/1.1\r\nHost: test\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n`,
+    );
+    assert.match(await text(connection), /^HTTP\/1.1 40[14]/);
   }
 });
 
@@ -57,4 +69,3 @@ test('a socket closes when its session expires', async () => {
   server.advanceClock(91 * 24 * 60 * 60_000);
   assert.equal(await socket.closed, 4401);
 });
-

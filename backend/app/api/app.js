@@ -11,7 +11,7 @@ import { serveHealth } from './health.js';
 import { parseJsonBodies } from './jsonBodies.js';
 import { limitRates } from './rateLimits.js';
 import { sendSecurityHeaders } from './securityHeaders.js';
-import { serveSocket } from './socket/endpoint.js';
+import { acceptSockets, serveSocket } from './socket/endpoint.js';
 import { serveWebApp } from './webApp.js';
 
 async function serveApi(api) {
@@ -49,6 +49,7 @@ export async function buildApp(ctx) {
   app.addHook('onResponse', logRequest);
   parseJsonBodies(app);
 
+  await acceptSockets(app);
   await sendSecurityHeaders(app);
   // Any origin may call: a session is a bearer token, which no browser sends by itself.
   await app.register(cors, {

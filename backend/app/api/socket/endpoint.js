@@ -4,13 +4,13 @@ import { Refusal } from '#domain/refusal.js';
 import { createHub } from './hub.js';
 import { loadFrameHandlers, receiveFrames } from './incoming.js';
 
-export async function serveSocket(api) {
-  const { ctx } = api;
-  const handlers = await loadFrameHandlers();
-  const hub = createHub(ctx);
-  await ctx.events.listen(hub);
+/** Comes before any hook that can refuse: the plugin only closes the upgrades that it has seen. */
+export async function acceptSockets(app) {
+  const hub = createHub(app.ctx);
+  app.decorate('hub', hub);
+  await app.ctx.events.listen(hub);
 
-  await api.register(websocket, {
+  await app.register(websocket, {
     options: {
       maxPayload: LIMITS.socketFrameBytes,
       handleProtocols: (offered) => offered.has('bearer') && 'bearer',
@@ -19,6 +19,11 @@ export async function serveSocket(api) {
     errorHandler: (err, _socket, request) => request.log.debug({ err }, 'Dropped a socket'),
     preClose: hub.close,
   });
+}
+
+export async function serveSocket(api) {
+  const { ctx, hub } = api;
+  const handlers = await loadFrameHandlers();
 
   async function requireEvents() {
     if (!ctx.events.isListening()) throw new Refusal('database_unavailable');
