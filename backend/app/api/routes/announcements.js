@@ -1,0 +1,19 @@
+import { announcementFields } from '#domain/chat/schemas.js';
+import { idParams as params } from '../../schemas/params.js';
+import { listAnnouncements, postAnnouncement } from '../../services/chat/announcements.js';
+
+export default async function announcementRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    '/rallies/:id/announcements',
+    { schema: { summary: 'List announcements, newest first', params } },
+    ({ userId, params }) => listAnnouncements(ctx, userId, params.id),
+  );
+
+  app.post(
+    '/rallies/:id/announcements',
+    { schema: { summary: 'Post an announcement and push it', params, body: announcementFields } },
+    ({ userId, params, body }) => postAnnouncement(ctx, userId, params.id, body),
+  );
+}

@@ -1,0 +1,58 @@
+import { newConversation } from '#domain/chat/schemas.js';
+import { pageQuery, readMarkBody } from '../../schemas/chat.js';
+import { idParams as params } from '../../schemas/params.js';
+import { leaveGroup, startConversation } from '../../services/chat/changeConversations.js';
+import {
+  listConversationMembers,
+  listConversations,
+} from '../../services/chat/readConversations.js';
+import { markRead } from '../../services/chat/readMarks.js';
+import { listMessages } from '../../services/chat/readMessages.js';
+
+export default async function conversationRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    '/rallies/:id/conversations',
+    { schema: { summary: 'List the rally chat and your private conversations', params } },
+    ({ userId, params }) => listConversations(ctx, userId, params.id),
+  );
+
+  app.post(
+    '/rallies/:id/conversations',
+    {
+      schema: { summary: 'Start a private group or conversation', params, body: newConversation },
+    },
+    ({ userId, params, body }) => startConversation(ctx, userId, params.id, body),
+  );
+
+  app.get(
+    '/conversations/:id/messages',
+    { schema: { summary: 'Read messages, oldest first', params, querystring: pageQuery } },
+    ({ userId, params, query }) => listMessages(ctx, userId, params.id, query),
+  );
+
+  app.put(
+    '/conversations/:id/read',
+    { schema: { summary: 'Mark messages as read, up to a number', params, body: readMarkBody } },
+    async ({ userId, params, body }, reply) => {
+      await markRead(ctx, userId, params.id, body.seq);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/conversations/:id/members',
+    { schema: { summary: 'List who is in a conversation and can be mentioned', params } },
+    ({ userId, params }) => listConversationMembers(ctx, userId, params.id),
+  );
+
+  app.delete(
+    '/conversations/:id/members/me',
+    { schema: { summary: 'Leave a private group', params } },
+    async ({ userId, params }, reply) => {
+      await leaveGroup(ctx, userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+}

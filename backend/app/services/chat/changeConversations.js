@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '#domain/refusal.js';
+import { lockRally, requireRight } from '../access.js';
+import {
+  addMembers,
+  changedFrame,
+  lockConversation,
+  membersAmong,
+  membersOf,
+  rallyChat,
+  requireConversation,
+  userIdsOf,
+} from './conversationAccess.js';
+import { describeConversation } from './readConversations.js';
+
+const findPair = (trx, rallyId, pair) =>
+  trx
+    .selectFrom('conversations')
+    .selectAll()
+    .where((eb) => eb.and({ rallyId, ...pair }))
+    .executeTakeFirst();
+
+/** Two people have one direct conversation in a rally: starting it again gives the same one. */
+export function startConversation(ctx, userId, rallyId, { kind, title = null, memberIds }) {
+  return ctx.write(async (trx, emit) => {
+    await lockRally(trx, rallyId);
+    await requireRight(trx, userId, rallyId, 'talk');
+    const chosen = [...new Set([userId, ...memberIds])];
+    if (chosen.length < 2) throw new Refusal('nobody_to_talk_to');
+    if (kind === 'direct' && chosen.length > 2) throw new Refusal('direct_is_for_two');
+    const userIds = await membersAmong(trx, rallyChat(rallyId), chosen);
+    if (userIds.length < chosen.length) throw new Refusal('not_in_rally');
+
+    const pair = kind === 'direct' && { firstUserId: userIds[0], secondUserId: userIds[1] };
+    const createdAt = ctx.now().toISOString();
+    const conversation =
+      (pair && (await findPair(trx, rallyId, pair))) ||
+      (await trx
+        .insertInto('conversations')
+        .values({ id: randomUUID(), rallyId, kind, title, ...pair, createdAt })
+        .returningAll()
+        .executeTakeFirst());
+    await addMembers(trx, conversation, userIds);
+    emit({ rallyId, userIds }, changedFrame(conversation));
+    return describeConversation(trx, userId, conversation);
+  });
+}
+
+export function leaveGroup(ctx, userId, conversationId) {
+  return ctx.write(async (trx, emit) => {
+    const group = await requireConversation(trx, userId, conversationId);
+    if (group.kind !== 'group') throw new Refusal('only_groups_can_be_left');
+    await lockConversation(trx, group, ctx.now());
+    const userIds = await userIdsOf(membersOf(trx, group));
+    for (const table of ['conversationMembers', 'pushes']) {
+      await trx
+        .deleteFrom(table)
+        .where((eb) => eb.and({ conversationId, userId }))
+        .execute();
+    }
+    emit({ rallyId: group.rallyId, userIds }, changedFrame(group));
+  });
+}

@@ -1,0 +1,71 @@
+import { Refusal } from '#domain/refusal.js';
+import { requireRight } from '../access.js';
+
+/** The rally chat has its rally's id, and needs no row until something is written in it. */
+export const rallyChat = (rallyId) => ({ id: rallyId, rallyId, kind: 'rally', title: null });
+
+/** The conversation, if the caller is in it. Nobody else learns that it exists. */
+export async function requireConversation(db, userId, id) {
+  const stored = await db
+    .selectFrom('conversations')
+    .leftJoin('conversationMembers as member', (join) =>
+      join.onRef('member.conversationId', '=', 'conversations.id').on('member.userId', '=', userId),
+    )
+    .selectAll('conversations')
+    .select('member.userId as memberId')
+    .where('conversations.id', '=', id)
+    .executeTakeFirst();
+  const conversation = stored ?? rallyChat(id);
+  if (conversation.kind !== 'rally' && !stored.memberId) throw new Refusal('not_found');
+  await requireRight(db, userId, conversation.rallyId, 'talk');
+  return conversation;
+}
+
+/** Makes other writers of the conversation wait until `trx` ends, and gives the rally chat its row. */
+export async function lockConversation(trx, { id, rallyId, kind }, now) {
+  await trx
+    .insertInto('conversations')
+    .values({ id, rallyId, kind, createdAt: now.toISOString() })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ kind }))
+    .execute();
+}
+
+/** A query on the memberships of those who are in the conversation now. */
+export function membersOf(db, { id, rallyId, kind }) {
+  const approved = db
+    .selectFrom('memberships')
+    .select('memberships.userId')
+    .where('memberships.rallyId', '=', rallyId)
+    .where('memberships.status', '=', 'approved');
+  if (kind === 'rally') return approved;
+  return approved
+    .innerJoin('conversationMembers as member', 'member.userId', 'memberships.userId')
+    .where('member.conversationId', '=', id);
+}
+
+export const userIdsOf = async (query) => (await query.execute()).map(({ userId }) => userId);
+
+/** Those of `userIds` who are in the conversation, each once. */
+export async function membersAmong(db, conversation, userIds) {
+  if (userIds.length === 0) return [];
+  const members = membersOf(db, conversation).where('memberships.userId', 'in', userIds);
+  return (await userIdsOf(members)).sort();
+}
+
+export async function addMembers(trx, { id, rallyId }, userIds) {
+  await trx
+    .insertInto('conversationMembers')
+    .values(userIds.map((userId) => ({ conversationId: id, rallyId, userId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The other person of a direct conversation; null once their account is deleted. */
+export const partnerIdOf = ({ firstUserId, secondUserId }, userId) =>
+  firstUserId === userId ? secondUserId : firstUserId;
+
+export const changedFrame = ({ id, rallyId }) => ({
+  type: 'conversation',
+  rallyId,
+  conversationId: id,
+});

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { id, longText, name, photoUrl, requiredText } from '../fields.js';
+import { LIMITS } from '../limits.js';
+
+const TOO_MANY = `A rally has at most ${LIMITS.membersPerRally.toLocaleString('en')} members.`;
+
+const userIds = z.array(id, 'List people by their user ids.').max(LIMITS.membersPerRally, TOO_MANY);
+
+export const messageContent = z
+  .object({
+    text: longText('A message')
+      .nullish()
+      .transform((typed) => typed ?? ''),
+    photoUrl: photoUrl.nullable().default(null),
+    mentions: userIds.default([]),
+  })
+  .refine((message) => message.text || message.photoUrl, {
+    path: ['text'],
+    message: 'Write something or add a photo.',
+  });
+
+export const groupFields = z.object({
+  title: name('The group name'),
+  memberIds: userIds.min(1, 'Choose at least one member.'),
+});
+
+export const newConversation = z.discriminatedUnion(
+  'kind',
+  [
+    groupFields.extend({ kind: z.literal('group') }),
+    z.object({ kind: z.literal('direct'), memberIds: userIds }),
+  ],
+  'A new conversation is of kind "group" or "direct".',
+);
+
+export const announcementFields = z.object({
+  title: name('The title'),
+  body: requiredText('The text', LIMITS.longTextChars),
+});
+
+/** What sends a push. Each person can switch each one off. */
+export const PUSH_TOPICS = ['announcements', 'mentions'];

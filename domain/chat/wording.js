@@ -1,0 +1,15 @@
+const EXCERPT_CHARS = 160;
+
+/** What a person wrote outlives their account. */
+export const nameOrDeleted = (displayName) => displayName ?? 'Deleted user';
+
+/** At most `max` UTF-16 units, ending in "…" if cut, and never in half a character. */
+export function shorten(text, max) {
+  if (text.length <= max) return text;
+  return `${text.slice(0, max - 1).replace(/\p{Surrogate}$/u, '')}…`;
+}
+
+/** One short line, for a list row or a push. */
+export const excerpt = (text) => shorten(text.replace(/\s+/g, ' '), EXCERPT_CHARS);
+
+export const messageExcerpt = ({ text }) => excerpt(text) || 'Photo';
