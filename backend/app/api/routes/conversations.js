@@ -2,10 +2,7 @@ import { newConversation } from '#domain/chat/schemas.js';
 import { pageQuery, readMarkBody } from '../../schemas/chat.js';
 import { idParams as params } from '../../schemas/params.js';
 import { leaveGroup, startConversation } from '../../services/chat/changeConversations.js';
-import {
-  listConversationMembers,
-  listConversations,
-} from '../../services/chat/readConversations.js';
+import { listConversations } from '../../services/chat/readConversations.js';
 import { markRead } from '../../services/chat/readMarks.js';
 import { listMessages } from '../../services/chat/readMessages.js';
 
@@ -39,12 +36,6 @@ export default async function conversationRoutes(app) {
       await markRead(ctx, userId, params.id, body.seq);
       return reply.code(204).send();
     },
-  );
-
-  app.get(
-    '/conversations/:id/members',
-    { schema: { summary: 'List who is in a conversation and can be mentioned', params } },
-    ({ userId, params }) => listConversationMembers(ctx, userId, params.id),
   );
 
   app.delete(

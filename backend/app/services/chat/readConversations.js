@@ -1,12 +1,6 @@
 import { nameOrDeleted } from '#domain/chat/wording.js';
 import { requireRight } from '../access.js';
-import {
-  membersOf,
-  partnerIdOf,
-  rallyChat,
-  requireConversation,
-  userIdsOf,
-} from './conversationAccess.js';
+import { membersOf, partnerIdOf, rallyChat, userIdsOf } from './conversationAccess.js';
 import { unreadCount } from './readMarks.js';
 import { findMessages } from './readMessages.js';
 
@@ -68,13 +62,4 @@ export function listConversations(ctx, userId, rallyId) {
       [rallyChat(rallyId), ...own].map((one) => describeConversation(trx, userId, one)),
     );
   });
-}
-
-export async function listConversationMembers(ctx, userId, conversationId) {
-  const conversation = await requireConversation(ctx.db, userId, conversationId);
-  const members = await membersOf(ctx.db, conversation)
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['displayName', 'photoUrl'])
-    .execute();
-  return members.sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
