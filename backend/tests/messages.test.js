@@ -73,7 +73,8 @@ test('with connections cut before and after the commit, 200 messages arrive once
   const { rally, owner, ben } = await twoPeople();
   const fate = fc.constantFrom('half sent', 'in flight', 'committed', 'reader', 'no', 'no', 'no');
   const cuts = fc.sample(fate, { seed: 2027, numRuns: 200 });
-  let [writer, reader, witness] = await connectAll(owner, ben, ben);
+  let [writer, reader] = await connectAll(owner, ben);
+  const witness = await ben.connect();
   const received = [];
 
   async function catchUp() {

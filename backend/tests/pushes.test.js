@@ -129,7 +129,7 @@ test('a topic that is switched off sends and keeps no push, but its content stil
     await say(olgas, rally.id, '@Ben', { mentions: [ben.id] });
     await Promise.all([bens.next('announcement'), bens.next('message')]);
     const pushes = await framesOf(bens, 'push');
-    for (const _push of pushes) await bens.next('push');
+    await Promise.all(pushes.map(() => bens.next('push')));
     await nothingKeptFor(ben);
     return pushes.map(({ conversationId }) => (conversationId ? 'mention' : 'announcement'));
   }

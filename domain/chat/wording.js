@@ -13,3 +13,6 @@ export function shorten(text, max) {
 export const excerpt = (text) => shorten(text.replace(/\s+/g, ' '), EXCERPT_CHARS);
 
 export const messageExcerpt = ({ text }) => excerpt(text) || 'Photo';
+
+export const conversationName = ({ kind, title, partner }) =>
+  kind === 'rally' ? 'Rally chat' : (partner?.displayName ?? title);

@@ -22,7 +22,7 @@ async function readPartner(db, conversation, userId) {
 
 /** The conversation as `userId` sees it in the list. Each query reads a few rows of an index. */
 export async function describeConversation(db, userId, conversation) {
-  const { id, rallyId, kind, title } = conversation;
+  const { id, rallyId, kind, title, createdAt } = conversation;
   const [lastMessage = null] = await findMessages(db, rallyId, (query) =>
     query.where('conversationId', '=', id).orderBy('seq', 'desc').limit(1),
   );
@@ -37,6 +37,7 @@ export async function describeConversation(db, userId, conversation) {
     rallyId,
     kind,
     title,
+    createdAt,
     memberIds: await userIdsOf(membersOf(db, conversation)),
     partner: kind === 'direct' ? await readPartner(db, conversation, userId) : null,
     lastMessage,

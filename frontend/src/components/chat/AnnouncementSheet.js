@@ -1,0 +1,43 @@
+import { announcementFields } from '@rally-roadbook/domain/chat/schemas.js';
+import { countOf } from '@rally-roadbook/domain/format.js';
+import { useSavingForm } from '../../hooks/useSavingForm.js';
+import {
+  offeredAnnouncement,
+  postAnnouncement,
+  withdrawOffer,
+} from '../../stores/announcementsStore.js';
+import { FormField } from '../ui/FormField.js';
+import { Sheet } from '../ui/Sheet.js';
+import { SubmitButton } from '../ui/SubmitButton.js';
+
+export function AnnouncementSheet({ rally, onClose }) {
+  function close() {
+    withdrawOffer(rally.id);
+    onClose();
+  }
+
+  const form = useSavingForm({
+    schema: announcementFields,
+    defaultValues: offeredAnnouncement(rally.id),
+    save: (fields) => postAnnouncement(rally.id, fields).then(close),
+  });
+
+  return (
+    <Sheet
+      title="New announcement"
+      dirty={form.dirty}
+      onClose={close}
+      footer={<SubmitButton form={form} icon="bullhorn" label="Post announcement" />}
+    >
+      <FormField control={form.control} name="title" label="Title" />
+      <FormField
+        control={form.control}
+        name="body"
+        label="Text"
+        hint={`Goes to ${countOf(rally.memberCount, 'member')} as a notification, and is pinned in Chat.`}
+        multiline
+        inputStyle={{ minHeight: 180 }}
+      />
+    </Sheet>
+  );
+}

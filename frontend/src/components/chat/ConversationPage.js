@@ -1,0 +1,114 @@
+import { conversationName } from '@rally-roadbook/domain/chat/wording.js';
+import { countOf } from '@rally-roadbook/domain/format.js';
+import { useMemo, useRef, useState } from 'react';
+import { useMembers } from '../../hooks/useMembers.js';
+import { useThread } from '../../hooks/useThread.js';
+import { removeUnsent, useUnsent } from '../../stores/outboxStore.js';
+import { useUser } from '../../stores/sessionStore.js';
+import { EmptyState } from '../layout/EmptyState.js';
+import { Page } from '../layout/Page.js';
+import { ResourceView } from '../layout/ResourceView.js';
+import { Notice } from '../ui/Notice.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { Composer } from './Composer.js';
+import { GroupSheet } from './GroupSheet.js';
+import { MessageList } from './MessageList.js';
+import { messageRows } from './messageRows.js';
+
+const FIRST_WORDS = {
+  rally: 'Everyone in the rally can read this chat. Type @ to call on someone.',
+  group: 'Only the members of this group can read it. Type @ to call on one of them.',
+  direct: 'Only the two of you can read this conversation.',
+};
+
+function subtitleOf({ kind, memberIds }, rally) {
+  if (kind === 'rally') return `${countOf(rally.memberCount, 'member')} · ${rally.name}`;
+  if (kind === 'direct') return 'Private conversation';
+  return `Private group · ${countOf(memberIds.length, 'member')}`;
+}
+
+function useConversationMembers({ rallyId, kind, memberIds }) {
+  const { data } = useMembers(rallyId);
+  return useMemo(() => {
+    const membersById = new Map(data?.map((member) => [member.userId, member]));
+    const all = [...membersById.values()];
+    const members = kind === 'rally' ? all : all.filter(({ userId }) => memberIds.includes(userId));
+    return { members, membersById };
+  }, [data, kind, memberIds]);
+}
+
+export function ConversationPage({ rally, conversation, onLeft }) {
+  const { id, kind, partner } = conversation;
+  const [composer, list] = [useRef(null), useRef(null)];
+  const [showsGroup, setShowsGroup] = useState(false);
+  const { members, membersById } = useConversationMembers(conversation);
+  const thread = useThread(conversation);
+  const unsent = useUnsent(rally.id);
+  const user = useUser();
+
+  const rows = useMemo(() => {
+    const own = unsent.filter(({ conversationId }) => conversationId === id);
+    return messageRows(thread.data ?? [], own, user.id);
+  }, [thread.data, unsent, id, user.id]);
+  // What is written without a connection shows even if nothing else could be loaded.
+  const hasContent = thread.data || (thread.error && rows.length > 0);
+
+  const canWrite = !partner || partner.inRally;
+  const discard = ({ clientId }) => removeUnsent(rally.id, clientId);
+  function edit(message) {
+    composer.current.takeBack(message);
+    discard(message);
+  }
+
+  return (
+    <Page
+      scroll={false}
+      title={conversationName(conversation)}
+      subtitle={subtitleOf(conversation, rally)}
+      actions={
+        kind === 'group' && (
+          <RoundButton
+            kind="glass"
+            icon="user-group"
+            label="Group members"
+            onPress={() => setShowsGroup(true)}
+          />
+        )
+      }
+      footer={
+        canWrite ? (
+          <Composer
+            {...{ conversation, members }}
+            ref={composer}
+            onSent={() => list.current?.showNewest()}
+          />
+        ) : (
+          <Notice tone="neutral">This person is no longer in the rally.</Notice>
+        )
+      }
+    >
+      <ResourceView resource={{ ...thread, data: hasContent ? rows : undefined }}>
+        {() =>
+          rows.length > 0 ? (
+            <MessageList
+              {...{ rows, thread, membersById }}
+              ref={list}
+              showsSenders={kind !== 'direct'}
+              onEdit={canWrite && edit}
+              onDiscard={discard}
+            />
+          ) : (
+            <EmptyState icon="comments" title="No messages yet" message={FIRST_WORDS[kind]} />
+          )
+        }
+      </ResourceView>
+      {showsGroup && (
+        <GroupSheet
+          {...{ members, onLeft }}
+          group={conversation}
+          onClose={() => setShowsGroup(false)}
+        />
+      )}
+    </Page>
+  );
+}

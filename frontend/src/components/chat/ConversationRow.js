@@ -1,0 +1,58 @@
+import { conversationName, messageExcerpt } from '@rally-roadbook/domain/chat/wording.js';
+import { View } from 'react-native';
+import { useUser } from '../../stores/sessionStore.js';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { Avatar } from '../ui/Avatar.js';
+import { Badge } from '../ui/Badge.js';
+import { IconDisc } from '../ui/IconDisc.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Text } from '../ui/Text.js';
+import { briefly } from './chatTimes.js';
+
+const FACE = 48;
+
+function Face({ conversation: { kind, partner } }) {
+  const { colors } = useTheme();
+  if (partner) return <Avatar name={partner.displayName} photoUrl={partner.photoUrl} size={FACE} />;
+  if (kind === 'group') return <IconDisc icon="user-group" size={FACE} />;
+  return <IconDisc icon="car-side" color={colors.primary} size={FACE} />;
+}
+
+function lastWords({ kind, lastMessage }, unsent, userId) {
+  const waiting = unsent.find(({ refused }) => refused) ?? unsent.at(-1);
+  if (waiting) return `${waiting.refused ? 'Not sent:' : 'Sending…'} ${messageExcerpt(waiting)}`;
+  if (!lastMessage) return 'No messages yet';
+  const words = messageExcerpt(lastMessage);
+  if (lastMessage.senderId === userId) return `You: ${words}`;
+  return kind === 'direct' ? words : `${lastMessage.senderName}: ${words}`;
+}
+
+/** `unsent` are this conversation's messages in the outbox. */
+export function ConversationRow({ conversation, unsent, onPress }) {
+  const styles = useStyles();
+  const { lastMessage, unreadCount } = conversation;
+  const title = conversationName(conversation);
+  const subtitle = lastWords(conversation, unsent, useUser().id);
+  return (
+    <ListRow
+      {...{ title, subtitle, onPress }}
+      label={[title, unreadCount && `${unreadCount} unread`, subtitle].filter(Boolean).join(', ')}
+      leading={<Face conversation={conversation} />}
+      lines={1}
+      trailing={
+        lastMessage && (
+          <View style={styles.trailing}>
+            <Text variant={unreadCount ? 'smallStrong' : 'small'} color="textSoft">
+              {briefly(lastMessage.sentAt)}
+            </Text>
+            <Badge count={unreadCount} />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  trailing: { minHeight: 44, alignItems: 'flex-end', gap: 2 },
+}));

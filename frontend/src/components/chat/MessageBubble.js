@@ -1,0 +1,90 @@
+import { splitAtMentions } from '@rally-roadbook/domain/chat/mentions.js';
+import { View } from 'react-native';
+import { useUser } from '../../stores/sessionStore.js';
+import { makeStyles } from '../../theme/index.js';
+import { Photo } from '../ui/Photo.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+import { timeOf } from './chatTimes.js';
+
+function Words({ message: { text, mentions }, membersById, color }) {
+  const styles = useStyles();
+  const { id } = useUser();
+  const mentioned = mentions.map((userId) => membersById.get(userId)).filter(Boolean);
+  return (
+    <Text testID="message-text" color={color} selectable>
+      {splitAtMentions(text, mentioned).map((piece, index) =>
+        piece.userIds ? (
+          <Text
+            key={index}
+            variant="strong"
+            color={color}
+            style={piece.userIds.includes(id) && styles.myName}
+          >
+            {piece.text}
+          </Text>
+        ) : (
+          piece.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+function statusOf({ seq, refused, sentAt }) {
+  if (seq) return timeOf(sentAt);
+  return refused ? 'Not sent' : 'Sending…';
+}
+
+/** `senderName` heads the bubble if `named`. */
+export function MessageBubble({ message, own, named, senderName, membersById, onOpenPhoto }) {
+  const styles = useStyles();
+  const solid = own && !!message.seq;
+  const photo = { url: message.photoUrl, label: `Photo from ${senderName}` };
+  return (
+    <View style={[styles.bubble, own ? styles.own : styles.other, solid && styles.solid]}>
+      {named && (
+        <Text variant="smallStrong" color="label">
+          {senderName}
+        </Text>
+      )}
+      {!!photo.url && (
+        <Touchable label={photo.label} onPress={() => onOpenPhoto(photo)} style={styles.frame}>
+          <Photo url={photo.url} thumbnail style={styles.photo} />
+        </Touchable>
+      )}
+      <View style={styles.line}>
+        {!!message.text && (
+          <View style={styles.words}>
+            <Words {...{ message, membersById }} color={solid ? 'onHeader' : 'text'} />
+          </View>
+        )}
+        <Text variant="small" color={solid ? 'onHeaderSoft' : 'textSoft'} style={styles.status}>
+          {statusOf(message)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, tones }) => ({
+  bubble: {
+    maxWidth: '84%',
+    flexShrink: 1,
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  other: { backgroundColor: colors.card, borderTopLeftRadius: space.xs },
+  own: { backgroundColor: tones.info.fill, borderTopRightRadius: space.xs },
+  solid: { backgroundColor: colors.tab, borderColor: colors.tab },
+  frame: { width: 260, maxWidth: '100%', marginVertical: space.xs },
+  photo: { height: 195, borderRadius: radius.sm, backgroundColor: colors.well },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  words: { maxWidth: '100%' },
+  status: { marginLeft: 'auto', fontSize: 12 },
+  myName: { color: colors.onAccent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,71 @@
+import { openSettings } from 'expo-linking';
+import { useEffect, useState } from 'react';
+import { useAppInFront } from '../../hooks/useAppInFront.js';
+import { useResource } from '../../hooks/useResource.js';
+import { api } from '../../services/http.js';
+import { areNotificationsBlocked } from '../../services/systemNotifications';
+import { toastError } from '../../stores/toastStore.js';
+import { Section } from '../layout/Section.js';
+import { Card } from '../ui/Card.js';
+import { Notice } from '../ui/Notice.js';
+import { Spinner } from '../ui/Spinner.js';
+import { Toggle } from '../ui/Toggle.js';
+
+const PATH = '/me/notifications';
+
+const TOPICS = {
+  announcements: { label: 'Announcements', hint: 'When an organizer or admin posts one' },
+  mentions: { label: 'Mentions', hint: 'When someone writes @ and your name' },
+};
+
+/** Looks again on each return to the app, which may be from the system's settings. */
+function useBlocked() {
+  const [blocked, setBlocked] = useState(false);
+  const inFront = useAppInFront();
+  useEffect(() => {
+    if (inFront) areNotificationsBlocked().then(setBlocked);
+  }, [inFront]);
+  return blocked;
+}
+
+export function NotificationSettings() {
+  const { data, error, refresh, setData } = useResource(PATH);
+  const blocked = useBlocked();
+
+  async function change(topic, on) {
+    const show = (value) => setData((topics) => ({ ...topics, [topic]: value }));
+    show(on);
+    await api.patch(PATH, { [topic]: on }).catch((failure) => {
+      show(!on);
+      toastError(failure);
+    });
+  }
+
+  return (
+    <Section title="Notifications">
+      {data && (
+        <Card>
+          {Object.entries(TOPICS).map(([topic, words]) => (
+            <Toggle
+              key={topic}
+              {...words}
+              value={data[topic]}
+              onChange={(on) => change(topic, on)}
+            />
+          ))}
+        </Card>
+      )}
+      {!data && !error && <Spinner label="Loading your notification settings" />}
+      {!data && error && (
+        <Notice tone="warning" action={{ label: 'Try again', onPress: refresh }}>
+          {error.message}
+        </Notice>
+      )}
+      {blocked && (
+        <Notice tone="warning" action={{ label: 'Open settings', onPress: () => openSettings() }}>
+          This phone blocks notifications from Rally Roadbook, so they show only inside the app.
+        </Notice>
+      )}
+    </Section>
+  );
+}

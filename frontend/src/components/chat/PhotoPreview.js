@@ -1,0 +1,39 @@
+import { openSettings } from 'expo-linking';
+import { makeStyles } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
+import { Button } from '../ui/Button.js';
+import { Notice } from '../ui/Notice.js';
+import { Photo } from '../ui/Photo.js';
+
+const TO_SETTINGS = { label: 'Open settings', onPress: () => openSettings() };
+
+/** The photo of a `usePhotoAttachment`, and what went wrong with it. */
+export function PhotoPreview({ attachment: { photo, problem, remove }, disabled }) {
+  const styles = useStyles();
+  return (
+    <>
+      {photo && (
+        <Row>
+          <Photo {...photo} thumbnail label="The photo to send" style={styles.photo} />
+          <Button
+            kind="quiet"
+            compact
+            icon="xmark"
+            label="Remove photo"
+            disabled={disabled}
+            onPress={remove}
+          />
+        </Row>
+      )}
+      {problem && (
+        <Notice tone="danger" action={problem.code === 'permission_denied' && TO_SETTINGS}>
+          {problem.message}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  photo: { width: 96, height: 72, borderRadius: radius.sm, backgroundColor: colors.well },
+}));

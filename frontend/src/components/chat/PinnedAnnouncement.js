@@ -1,0 +1,41 @@
+import { excerpt } from '@rally-roadbook/domain/chat/wording.js';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { Card } from '../ui/Card.js';
+import { Icon } from '../ui/Icon.js';
+import { IconDisc } from '../ui/IconDisc.js';
+import { Text } from '../ui/Text.js';
+import { briefly } from './chatTimes.js';
+
+/** The latest announcement. `onPress` leads to all of them. */
+export function PinnedAnnouncement({ announcement: { title, body, createdAt }, onPress }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  return (
+    <Card label={`Latest announcement: ${title}`} onPress={onPress} style={styles.card}>
+      <IconDisc icon="bullhorn" tone="accent" size={48} />
+      <View style={styles.words}>
+        <Text variant="label" style={{ color: tones.warning.text }}>
+          Pinned · {briefly(createdAt)}
+        </Text>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" numberOfLines={2}>
+          {excerpt(body)}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={14} color="textSoft" />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderColor: colors.accent,
+    backgroundColor: tones.warning.fill,
+  },
+  words: { flex: 1, gap: 2 },
+}));

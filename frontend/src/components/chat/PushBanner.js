@@ -1,0 +1,81 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppInFront } from '../../hooks/useAppInFront.js';
+import { dismissAllBanners, dismissBanner, useBanners } from '../../stores/pushStore.js';
+import { makeStyles, useTheme } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
+import { Button } from '../ui/Button.js';
+import { IconDisc } from '../ui/IconDisc.js';
+import { ListRow } from '../ui/ListRow.js';
+import { RoundButton } from '../ui/RoundButton.js';
+
+const SHOWN_MS = 10_000;
+
+/** The pushes that came, one after the other. Their time runs only while the app is in view. */
+export function PushBanner({ onOpen }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const inFront = useAppInFront();
+  const [banner, ...waiting] = useBanners();
+
+  useEffect(() => {
+    if (!banner || !inFront) return undefined;
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(banner.title);
+    const timer = setTimeout(() => dismissBanner(banner.subject.id), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [banner, inFront]);
+
+  if (!banner) return null;
+  const { title, body, subject } = banner;
+  return (
+    <View style={[styles.dock, { top: insets.top + space.sm }]}>
+      <View key={subject.id} role="alert" style={styles.banner}>
+        <Row style={styles.row}>
+          <ListRow
+            label={`${title}: ${body}`}
+            leading={<IconDisc icon={subject.conversationId ? 'at' : 'bullhorn'} tone="accent" />}
+            title={title}
+            subtitle={body}
+            lines={2}
+            trailing={null}
+            onPress={() => onOpen(subject)}
+            style={styles.push}
+          />
+          <RoundButton icon="xmark" label="Dismiss" onPress={() => dismissBanner(subject.id)} />
+        </Row>
+        {waiting.length > 0 && (
+          <Button
+            kind="quiet"
+            compact
+            label={`Dismiss this and ${waiting.length} more`}
+            onPress={dismissAllBanners}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  dock: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    width: '100%',
+    maxWidth: 480,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+    ...shadow.floating,
+  },
+  row: { gap: 0, paddingRight: space.xs },
+  push: { flex: 1, paddingRight: 0 },
+}));

@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+
+/** One rally's entry of a `createLiveList`, as `{data, error, loading, refresh}`. */
+export function useLiveList({ open, refresh, useEntry }, rallyId) {
+  useEffect(() => void open(rallyId), [open, rallyId]);
+  const { data, error, fetching } = useEntry(rallyId);
+  return { data, error, loading: !!fetching, refresh: () => refresh(rallyId) };
+}

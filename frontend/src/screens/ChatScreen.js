@@ -1,0 +1,92 @@
+import { ConversationRow } from '../components/chat/ConversationRow.js';
+import { PinnedAnnouncement } from '../components/chat/PinnedAnnouncement.js';
+import { Page } from '../components/layout/Page.js';
+import { ResourceView } from '../components/layout/ResourceView.js';
+import { Section } from '../components/layout/Section.js';
+import { Button } from '../components/ui/Button.js';
+import { IconDisc } from '../components/ui/IconDisc.js';
+import { ListRow } from '../components/ui/ListRow.js';
+import { RowGroup } from '../components/ui/RowGroup.js';
+import { Text } from '../components/ui/Text.js';
+import { useLiveList } from '../hooks/useLiveList.js';
+import { announcements } from '../stores/announcementsStore.js';
+import { conversations } from '../stores/conversationsStore.js';
+import { useUnsent } from '../stores/outboxStore.js';
+
+const PRIVATE_KINDS = [
+  {
+    kind: 'group',
+    title: 'Private groups',
+    action: 'New group',
+    none: 'For the people who share a car, a table or a hotel.',
+  },
+  {
+    kind: 'direct',
+    title: 'Private messages',
+    action: 'New message',
+    none: 'Write to one member. Nobody else can read it.',
+  },
+];
+
+const lastActive = ({ lastMessage, createdAt }) => lastMessage?.sentAt ?? createdAt;
+const latestFirst = (one, other) => lastActive(other).localeCompare(lastActive(one));
+
+export function ChatScreen({ rally, navigation }) {
+  const rallyId = rally.id;
+  const resource = useLiveList(conversations, rallyId);
+  const latest = useLiveList(announcements, rallyId).data?.[0];
+  const unsent = useUnsent(rallyId);
+  const open = (screen, params) => navigation.navigate(screen, { rallyId, ...params });
+
+  const rowsOf = (list, kind) =>
+    list
+      .filter((conversation) => conversation.kind === kind)
+      .sort(latestFirst)
+      .map((conversation) => (
+        <ConversationRow
+          key={conversation.id}
+          conversation={conversation}
+          unsent={unsent.filter(({ conversationId }) => conversationId === conversation.id)}
+          onPress={() => open('Conversation', { conversationId: conversation.id })}
+        />
+      ));
+
+  function privateSection(list, { kind, title, action, none }) {
+    const rows = rowsOf(list, kind);
+    const start = () => open('NewConversation', { kind });
+    return (
+      <Section
+        key={kind}
+        title={title}
+        action={<Button kind="quiet" compact icon="plus" label={action} onPress={start} />}
+        style={{ gap: 0 }}
+      >
+        {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <Text color="textSoft">{none}</Text>}
+      </Section>
+    );
+  }
+
+  return (
+    <Page title="Chat" subtitle={rally.name}>
+      {latest && <PinnedAnnouncement announcement={latest} onPress={() => open('Announcements')} />}
+      <ResourceView resource={resource}>
+        {(list) => (
+          <>
+            <RowGroup>
+              {!latest && (
+                <ListRow
+                  leading={<IconDisc icon="bullhorn" tone="accent" size={48} />}
+                  title="Announcements"
+                  subtitle="The latest is pinned here"
+                  onPress={() => open('Announcements')}
+                />
+              )}
+              {rowsOf(list, 'rally')}
+            </RowGroup>
+            {PRIVATE_KINDS.map((section) => privateSection(list, section))}
+          </>
+        )}
+      </ResourceView>
+    </Page>
+  );
+}

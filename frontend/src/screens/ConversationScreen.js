@@ -1,0 +1,35 @@
+import { ConversationPage } from '../components/chat/ConversationPage.js';
+import { EmptyState } from '../components/layout/EmptyState.js';
+import { Page } from '../components/layout/Page.js';
+import { ResourceView } from '../components/layout/ResourceView.js';
+import { Button } from '../components/ui/Button.js';
+import { useLiveList } from '../hooks/useLiveList.js';
+import { conversations } from '../stores/conversationsStore.js';
+
+export function ConversationScreen({ rally, route, navigation }) {
+  const list = useLiveList(conversations, rally.id);
+  const conversation = list.data?.find(({ id }) => id === route.params.conversationId);
+  const toChat = () => navigation.popTo('Rally', { rallyId: rally.id, screen: 'Chat' });
+
+  if (conversation) {
+    return <ConversationPage key={conversation.id} {...{ rally, conversation }} onLeft={toChat} />;
+  }
+
+  // The list that the device has kept may be older than the conversation.
+  const confirmed = list.loading || list.error ? undefined : list.data;
+  return (
+    <Page title="Conversation">
+      <ResourceView resource={{ ...list, data: confirmed }}>
+        {() => (
+          <EmptyState
+            icon="comment-slash"
+            title="This conversation is not open to you"
+            message="It is private, or you have left it."
+          >
+            <Button label="Go to Chat" onPress={toChat} />
+          </EmptyState>
+        )}
+      </ResourceView>
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import * as Notifications from 'expo-notifications';
+
+const CHANNEL = 'rally';
+
+// While the app is in front it shows its own banner, so the system only adds to its list.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+const subjectOf = ({ request }) => request.content.data;
+
+export async function askToNotify() {
+  // Android shows its question only once the app has a channel. iOS ignores this.
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Announcements and mentions',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+}
+
+export const areNotificationsBlocked = async () =>
+  (await Notifications.getPermissionsAsync()).status === 'denied';
+
+export function showNotification(title, body, subject) {
+  const content = { title, body, data: subject, sound: true };
+  // iOS rejects it without the permission. The banner has shown by then.
+  Notifications.scheduleNotificationAsync({ content, trigger: { channelId: CHANNEL } }).catch(
+    () => {},
+  );
+}
+
+/** Takes those whose subject `matches` out of the system's list. */
+export async function clearNotifications(matches) {
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    if (!matches(subjectOf(notification) ?? {})) continue;
+    await Notifications.dismissNotificationAsync(notification.request.identifier);
+  }
+}
+
+/** Calls `open(subject)` for each tap, the one that started the app too. Returns the way to stop. */
+export function onNotificationTap(open) {
+  function answer({ notification }) {
+    Notifications.clearLastNotificationResponse();
+    open(subjectOf(notification));
+  }
+  const atStart = Notifications.getLastNotificationResponse();
+  if (atStart) answer(atStart);
+  const subscription = Notifications.addNotificationResponseReceivedListener(answer);
+  return () => subscription.remove();
+}
