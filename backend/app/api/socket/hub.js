@@ -1,5 +1,6 @@
 import { createAudienceFinder } from '../../services/access.js';
 import { SESSIONS_ENDED, liveSessionKeys } from '../../services/accounts/sessions.js';
+import { createPushDelivery } from './pushDelivery.js';
 
 const HEARTBEAT_MS = 30_000;
 const SESSION_CHECK_MS = 5000;
@@ -13,6 +14,7 @@ const RECONNECT = [1012, 'Reconnect and catch up'];
 export function createHub(ctx) {
   const byUser = new Map();
   const waiting = [];
+  const deliverPushes = createPushDelivery(ctx);
   let delivering = false;
 
   const connectionsOf = (userIds) => userIds.flatMap((id) => byUser.get(id) ?? []);
@@ -32,6 +34,7 @@ export function createHub(ctx) {
       if (others.length > 0) byUser.set(userId, others);
       else byUser.delete(userId);
     });
+    deliverPushes(connection);
     return connection;
   }
 
@@ -63,11 +66,12 @@ export function createHub(ctx) {
           continue;
         }
         const json = Buffer.from(JSON.stringify(frame));
-        for (const { stream, send } of connections) {
+        for (const { stream, send, sendPush } of connections) {
           // A burst then costs one system call for each socket, not one for each frame.
           if (!corked.has(stream)) stream.cork();
           corked.add(stream);
-          send(json);
+          if (frame.type === 'push') sendPush(frame);
+          else send(json);
         }
       }
     } finally {
