@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 const METRES_IN = { km: 1000, mi: 1609.344 };
 
-/** "11.5 km" or "7.1 mi". Always one decimal, so that a day's stages visibly add up. */
+/** "11.5 km" or "7.1 mi". */
 export function formatDistance(metres, units = 'km') {
   const figure = (metres / METRES_IN[units]).toFixed(1);
   return `${figure.replace(/\B(?=(\d{3})+\.)/g, ',')} ${units}`;

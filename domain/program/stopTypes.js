@@ -43,7 +43,10 @@ export const DETAIL_FIELDS = {
   onArrival: { label: 'On arrival', kind: 'longText', icon: 'champagne-glasses' },
 };
 
-/** `icon` is a FontAwesome 6 solid name. `timeLabel` says what the planned time means. */
+/**
+ * `icon` is a FontAwesome 6 solid name. `timeLabel` says what the planned time means. `kindField`
+ * is the choice that a card shows beside the type's label, not among the details.
+ */
 export const STOP_TYPES = {
   start: {
     label: 'Start',
@@ -57,6 +60,7 @@ export const STOP_TYPES = {
     icon: 'mug-saucer',
     timeLabel: 'Be there at',
     hasStay: true,
+    kindField: 'purpose',
     fields: ['purpose', 'parking'],
   },
   hotel: {
@@ -81,6 +85,7 @@ export const STOP_TYPES = {
     timeLabel: 'Be there at',
     hasStay: true,
     suggestedStayMin: 90,
+    kindField: 'meal',
     fields: ['meal', 'bookedUnder', 'payment', 'phone'],
   },
   poi: {

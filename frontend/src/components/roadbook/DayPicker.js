@@ -9,17 +9,15 @@ import { Touchable } from '../ui/Touchable.js';
 
 function DayTab({ day, selected, mark, ...props }) {
   const styles = useStyles();
-  const name = `Day ${day.index + 1}`;
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      label={[name, formatDay(day.date), mark].filter(Boolean).join(', ')}
       style={[styles.tab, selected && styles.selected]}
       {...props}
     >
       <Text variant="heading" color={selected ? 'onPrimary' : 'text'}>
-        {name}
+        Day {day.index + 1}
       </Text>
       <Text variant="small" color={selected ? 'onPrimary' : 'textSoft'}>
         {formatDay(day.date, 'EEE d MMM')}

@@ -1,6 +1,6 @@
 import { formatDuration } from '@rally-roadbook/domain/format.js';
 import { nightLabel } from '@rally-roadbook/domain/program/hotels.js';
-import { stayOf, STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
+import { shownDetails, stayOf, STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
 import { formatTimetableTime } from '@rally-roadbook/domain/program/timetable.js';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme/index.js';
@@ -30,7 +30,9 @@ export function StopCard({ stop, times, stay }) {
   const styles = useStyles();
   const { stopColors } = useTheme();
   const isTonights = stop.type === 'hotel' && [stop.id, stop.linkedStopId].includes(stay?.hotel.id);
-  const kind = [STOP_TYPES[stop.type].label, isTonights && nightLabel(stay)].filter(Boolean);
+  const { label, kindField } = STOP_TYPES[stop.type];
+  const subkind = shownDetails(stop).find(({ key }) => key === kindField)?.text;
+  const night = isTonights && nightLabel(stay);
   const when = timesOf(stop, times);
   return (
     <Card testID={`roadbook-stop-${stop.order}`} style={styles.card}>
@@ -38,7 +40,7 @@ export function StopCard({ stop, times, stay }) {
         <StopDisc type={stop.type} size={44} />
         <View style={styles.words}>
           <Text variant="label" style={{ color: stopColors[stop.type] }}>
-            {kind.join(' · ')}
+            {[label, subkind, night].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="subheading" heading={3}>
             {stop.name}
@@ -57,7 +59,7 @@ export function StopCard({ stop, times, stay }) {
         </Remark>
       )}
       {!!stop.note && <Text selectable>{stop.note}</Text>}
-      <StopDetails stop={stop} omit={isTonights ? ['nights'] : []} />
+      <StopDetails stop={stop} omit={[kindField, isTonights && 'nights']} />
     </Card>
   );
 }
