@@ -94,4 +94,7 @@ test('participants keep the published line until the next version, then see what
   await screenshot(participant, 'roadbook-updated');
   await press(participant, 'Got it');
   await seeNo(participant, 'Updated');
+
+  await press(organizer, 'Write an announcement');
+  assert.match(await organizer.locator('textarea').inputValue(), /^Day 2, .*\n• New route from/);
 });

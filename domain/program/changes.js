@@ -1,6 +1,5 @@
 import { dequal } from 'dequal/lite';
 import { formatDay } from '../format.js';
-import { LIMITS } from '../limits.js';
 import { stopContent } from './stages.js';
 import { publicStop } from './stopTypes.js';
 
@@ -59,15 +58,9 @@ export function changesSince(published, draft) {
 export const changeHeading = ({ day, removed }) =>
   removed ? formatDay(day.date) : `Day ${day.index + 1}, ${formatDay(day.date)}`;
 
-/** An announcement that tells participants of `changes`, cut to fit. */
-export function announcementOf(changes) {
-  const body = changes
+export const announcementOf = (changes) => ({
+  title: 'The program has changed',
+  body: changes
     .map((change) => [changeHeading(change), ...change.lines.map((line) => `• ${line}`)].join('\n'))
-    .join('\n\n');
-  const lastWholeLine = body.lastIndexOf('\n', LIMITS.longTextChars - 2);
-  const fits = body.length <= LIMITS.longTextChars;
-  return {
-    title: 'The program has changed',
-    body: fits ? body : `${body.slice(0, lastWholeLine)}\n…`,
-  };
-}
+    .join('\n\n'),
+});

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDraft } from '../../hooks/useDraft.js';
 import { usePublishedProgram } from '../../hooks/usePublishedProgram.js';
+import { offerAnnouncement } from '../../stores/announcementsStore.js';
 import { publishDraft } from '../../stores/draftStore.js';
 import { ResourceView } from '../layout/ResourceView.js';
 import { Section } from '../layout/Section.js';
@@ -70,9 +71,20 @@ export function PublishSheet({ rallyId, onClose }) {
     }
   }
 
+  function announce() {
+    offerAnnouncement(rallyId, outcome.announcement);
+    leaveFor('Announcements', { compose: true });
+  }
+
   if (outcome.version) {
+    const nextSteps = (
+      <>
+        <Button icon="bullhorn" label="Write an announcement" onPress={announce} />
+        <Button kind="secondary" label="Done" onPress={onClose} />
+      </>
+    );
     return (
-      <Sheet title="Published" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <Sheet title="Published" onClose={onClose} footer={nextSteps}>
         <Notice tone="success" title={`Version ${outcome.version} is published`}>
           Participants have it now, or as soon as they have a signal.
         </Notice>
