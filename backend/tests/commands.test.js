@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cp, readdir, writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -10,6 +9,7 @@ import { eventually } from './support/eventually.js';
 import { uploadPhoto } from './support/photos.js';
 import { runCommand, storageForTest } from './support/processes.js';
 import { createRally, planDay, publishedRally } from './support/program.js';
+import { restoreBackup } from './support/storage.js';
 
 test('a first start builds the demo region, and a second does not', async (t) => {
   const storage = await storageForTest(t, { region: false });
@@ -101,14 +101,6 @@ test('commands refuse a folder with no database, and leave it empty', async (t) 
   assert.deepEqual(await readdir(dataDir), []);
 });
 
-/** The steps that docs/hosting.md gives. */
-async function restore(backupDir, { dataDir, env }) {
-  await cp(backupDir, dataDir, { recursive: true });
-  if (!env.DATABASE_URL) return;
-  const dump = join(backupDir, 'roadbook.pgdump');
-  execFileSync('pg_restore', ['--no-owner', '--dbname', env.DATABASE_URL, dump]);
-}
-
 test('a backup made while people write restores, photos included', async (t) => {
   const [live, restored] = [await storageForTest(t), await storageForTest(t)];
   const ana = await (await live.serve()).signUp('Ana');
@@ -121,7 +113,7 @@ test('a backup made while people write restores, photos included', async (t) => 
   assert.equal(backup.code, 0, backup.output);
   assert.match((await runCommand(['backup', backupDir], live.env)).output, /is not empty/);
 
-  await restore(backupDir, restored);
+  await restoreBackup(backupDir, restored);
   const anaLater = (await restored.serve()).as(ana);
   assert.deepEqual(await anaLater.ok.get(`/rallies/${rally.id}/program`), rally.program);
   for (const { coverUrl } of await anaLater.ok.get('/rallies')) {

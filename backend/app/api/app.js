@@ -2,11 +2,11 @@ import { join } from 'node:path';
 import autoload from '@fastify/autoload';
 import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '#domain/limits.js';
 import { requireSessions } from './authentication.js';
 import { serveDocs } from './docs.js';
-import { answerWithError } from './errors.js';
+import { answerWithError, parseInput } from './errors.js';
 import { serveHealth } from './health.js';
 import { parseJsonBodies } from './jsonBodies.js';
 import { limitRates } from './rateLimits.js';
@@ -43,7 +43,11 @@ export async function buildApp(ctx) {
   });
   app.decorate('ctx', ctx);
   app.decorate('routeList', []);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(
+    ({ schema }) =>
+      (input) =>
+        parseInput(schema, input),
+  );
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerWithError);
   app.addHook('onResponse', logRequest);

@@ -6,12 +6,11 @@ const FIELDS_NAMED = 20;
 const BY_FASTIFY_CODE = {
   FST_ERR_CTP_BODY_TOO_LARGE: 'body_too_large',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'not_json',
-  FST_ERR_CTP_INVALID_JSON_BODY: 'not_json',
   FST_ERR_MAX_PARAM_LENGTH: 'not_found',
 };
 
 /** `details.fields` holds the first fault of each field, by its dotted path, for forms. */
-export function badInput(issues) {
+function badInput(issues) {
   const faults = issues
     .slice(0, FIELDS_NAMED)
     .map(({ path, message }) => [path.join('.'), message]);
@@ -21,16 +20,14 @@ export function badInput(issues) {
   return new Refusal('bad_input', { reason, fields: Object.fromEntries(faults.reverse()) });
 }
 
+/** Gives `{value}`, or `{error}` with a refusal, which is the form that Fastify asks for. */
+export function parseInput(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  return error ? { error: badInput(error.issues) } : { value: data };
+}
+
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
-  if (error.validation) {
-    return badInput(
-      error.validation.map(({ instancePath, message }) => ({
-        path: instancePath.split('/').slice(1),
-        message,
-      })),
-    );
-  }
   if (Object.hasOwn(BY_FASTIFY_CODE, error.code)) return new Refusal(BY_FASTIFY_CODE[error.code]);
   if (error.statusCode < 500) return new Refusal('unreadable_request');
 

@@ -4,17 +4,18 @@ import { parseSettings } from '../../app/core/settings.js';
 import { startServer } from '../../app/server.js';
 import { createClient, signUp } from './client.js';
 import { linkDemoRegion } from './demoRegion.js';
-import { createStorage } from './storage.js';
+import { createStorage, restoreBackup } from './storage.js';
 
 /**
  * The real server, in this process, on a free port and its own empty storage, with the demo
- * region unless `region` is false.
+ * region unless `region` is false. A `backupDir` is restored first.
  *
  * It has `url`, `ctx`, `routes`, `dataDir`, `logLines`, `anonymous` (a client), `signUp(name)`,
  * `advanceClock(ms)`, `setClock(instant)`, `restart()` and `close()`.
  */
-export async function startTestServer({ env, region = true } = {}) {
+export async function startTestServer({ env, region = true, backupDir } = {}) {
   const storage = await createStorage();
+  if (backupDir) await restoreBackup(backupDir, storage);
   if (region) await linkDemoRegion(storage.dataDir);
   const settings = parseSettings({ ...storage.env, ...env });
   const logLines = [];

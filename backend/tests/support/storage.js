@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -34,4 +35,12 @@ export async function createStorage({ postgresUrl = process.env.TEST_DATABASE_UR
       await rm(dataDir, { recursive: true, force: true });
     },
   };
+}
+
+/** The steps that docs/hosting.md gives. */
+export async function restoreBackup(backupDir, { dataDir, env }) {
+  await cp(backupDir, dataDir, { recursive: true });
+  if (!env.DATABASE_URL) return;
+  const dump = join(backupDir, 'roadbook.pgdump');
+  execFileSync('pg_restore', ['--no-owner', '--dbname', env.DATABASE_URL, dump]);
 }

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import { Refusal } from '#domain/refusal.js';
-import { badInput, toRefusal } from '../errors.js';
+import { parseInput, toRefusal } from '../errors.js';
 
 const FRAMES_DIR = new URL('../frames/', import.meta.url);
 const WAITING_FRAMES = 32;
@@ -32,9 +32,9 @@ export function receiveFrames(ctx, { socket, userId, send }, handlers) {
   async function handle(frame) {
     const handler = handlers.find(({ type }) => type === frame?.type);
     if (!handler) throw new Refusal('unknown_frame');
-    const { data, error } = handler.schema.safeParse(frame);
-    if (error) throw badInput(error.issues);
-    await handler.handle(ctx, userId, data, reply);
+    const { value, error } = parseInput(handler.schema, frame);
+    if (error) throw error;
+    await handler.handle(ctx, userId, value, reply);
   }
 
   function refuse(error, frame) {
