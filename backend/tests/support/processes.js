@@ -41,6 +41,7 @@ export async function spawnServer(env, { command = CLI, cwd } = {}) {
 
   const server = {
     url,
+    pid: run.child.pid,
     output: () => run.output,
     signUp: (displayName) => signUp(server, displayName),
     /** The same person, talking to this server. */
