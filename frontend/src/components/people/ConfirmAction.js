@@ -31,7 +31,7 @@ export function ConfirmAction({ rally, member, action, invite, onDone, onCancel 
           <View style={{ flex: 1 }}>
             <Text variant="strong">Also regenerate the invite code</Text>
             <Text variant="small" color="textSoft">
-              They know the current one. Invitations already sent will stop working.
+              They may know the current one. Invitations already sent will stop working.
             </Text>
           </View>
         </TickRow>

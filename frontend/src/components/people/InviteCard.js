@@ -26,7 +26,7 @@ function QrButton({ rally, invite }) {
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={rally.name} onClose={() => setOpen(false)}>
-        <Text color="textSoft">Scan this with a phone’s camera to ask to join.</Text>
+        <Text color="textSoft">Scan with a phone to ask to join.</Text>
         <JoinLink link={invite.link} qrSize={264} />
         <CodePlate code={invite.code} />
       </Sheet>
@@ -39,7 +39,7 @@ function WorkingCode({ rally, invite, withQr }) {
     <>
       <CodePlate code={invite.code} />
       <Text variant="small" color="textSoft">
-        Anyone with the code can ask to join. They see only the rally’s name until you approve them.
+        Anyone with the code can ask to join. You decide who gets in.
       </Text>
       <Row wrap>
         <Button

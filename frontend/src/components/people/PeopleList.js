@@ -110,5 +110,5 @@ export function PeopleList({ rally, members, queue, clearance, onOpen, children 
 
 const useStyles = makeStyles(({ size, space }) => ({
   list: { flex: 1 },
-  heading: { minHeight: size.target, marginTop: space.sm },
+  heading: { minHeight: size.target, alignContent: 'center', marginTop: space.sm },
 }));
