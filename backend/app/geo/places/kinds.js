@@ -10,7 +10,7 @@ import { ROAD_CLASSES } from '../roadClasses.js';
  */
 // prettier-ignore
 export const KINDS = {
-  city: { type: 'stop', weight: 35, zoom: 4, reachM: 12_000, tags: { place: ['city'] } },
+  city: { type: 'stop', weight: 35, zoom: 4, reachM: 6000, tags: { place: ['city'] } },
   town: { type: 'stop', weight: 24, zoom: 7, reachM: 3000, tags: { place: ['town'] } },
   village: { type: 'stop', weight: 17, zoom: 10, reachM: 1500, tags: { place: ['village'] } },
   suburb: { type: 'stop', weight: 13, zoom: 12, tags: { place: ['suburb', 'borough', 'quarter'] } },
@@ -82,9 +82,18 @@ const RULES = Object.entries(KINDS).flatMap(([kind, { tags }]) =>
 export const kindOf = (tags) =>
   RULES.find(({ key, values }) => key in tags && values.includes(tags[key]))?.kind;
 
+const populationOf = (tags) => Math.max(0, Number.parseInt(tags.population, 10) || 0);
+
+/** A city reaches as far as its population suggests: 14 km for a million, a town's reach at least. */
+export function reachOf(kind, tags) {
+  const population = kind === 'city' && populationOf(tags);
+  if (!population) return KINDS[kind].reachM ?? null;
+  return Math.max(KINDS.town.reachM, 14 * Math.sqrt(population));
+}
+
 /** Higher for a larger town, a higher peak and anything with an encyclopedia article. */
 export function importanceOf(kind, tags) {
-  const size = Math.log10(1 + Math.max(0, Number.parseInt(tags.population, 10) || 0));
+  const size = Math.log10(1 + populationOf(tags));
   const height = kind === 'peak' ? Math.min(3, (Number.parseInt(tags.ele, 10) || 0) / 1500) : 0;
   return KINDS[kind].weight + size + height + (tags.wikidata || tags.wikipedia ? 2 : 0);
 }

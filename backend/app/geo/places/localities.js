@@ -32,13 +32,10 @@ export function localityFinder(settlements, regionName) {
     const ownReachM = KINDS[place.kind].reachM ?? 0;
     const isLarger = ({ kind }) => KINDS[kind].reachM > ownReachM;
     for (const radiusM of SEARCH_RADII_M) {
-      const near = [
-        ...cities(place, Math.max(radiusM, KINDS.city.reachM)),
-        ...smaller(place, radiusM),
-      ];
+      const near = [...cities(place, SEARCH_RADII_M.at(-1)), ...smaller(place, radiusM)];
       const best = leastBy(
         near.filter(isLarger),
-        (town) => metresBetween(place, town) / KINDS[town.kind].reachM,
+        (town) => metresBetween(place, town) / town.reachM,
       );
       if (best) return best;
     }

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { boxOf, middleOf } from '../boxes.js';
 import { detailsOf, nameOf, spellingsOf } from './describe.js';
-import { importanceOf, kindOf } from './kinds.js';
+import { importanceOf, kindOf, reachOf } from './kinds.js';
 import { localityFinder } from './localities.js';
 import { LONGEST_INDEXED_PREFIX, MARK, termsOf } from './terms.js';
 
@@ -49,8 +49,8 @@ function positionOf(entity, kind, geometry) {
 
 /** Collects places while an extract streams past. `finish` files them for search. */
 export function openPlaceWriter({ index, scratch, geometry }) {
-  scratch.exec('CREATE TABLE found (name, kind, lat, lon, importance, spellings, details)');
-  const insertFound = scratch.prepare('INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?)');
+  scratch.exec('CREATE TABLE found (name, kind, lat, lon, importance, reachM, spellings, details)');
+  const insertFound = scratch.prepare('INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
 
   return {
     add(entity) {
@@ -62,7 +62,8 @@ export function openPlaceWriter({ index, scratch, geometry }) {
       const [lon, lat] = position.map((degrees) => Math.round(degrees * 1e6) / 1e6);
       const spellings = spellingsOf(kind, tags).join('|');
       const details = JSON.stringify(detailsOf(tags));
-      insertFound.run(name, kind, lat, lon, importanceOf(kind, tags), spellings, details);
+      const [importance, reachM] = [importanceOf(kind, tags), reachOf(kind, tags)];
+      insertFound.run(name, kind, lat, lon, importance, reachM, spellings, details);
     },
     finish: (job) => filePlaces(index, scratch, job),
   };
@@ -73,7 +74,7 @@ async function filePlaces(index, scratch, { name, signal, onProgress }) {
   onProgress(STEP, 0);
   const settlements = scratch
     .prepare(
-      `SELECT name, kind, lat, lon FROM found
+      `SELECT name, kind, lat, lon, reachM FROM found
        WHERE kind IN ('city', 'town', 'village', 'hamlet', 'suburb') ORDER BY importance DESC`,
     )
     .all();

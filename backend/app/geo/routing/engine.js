@@ -3,9 +3,11 @@ import pLimit from 'p-limit';
 import { Refusal } from '#domain/refusal.js';
 import { engineConfig } from './engineConfig.js';
 
-// Calls run on libuv's four threads, which file reads and password hashes need too. Tiles wait in
-// a queue of their own, so that panning a map never holds up a route.
-const routing = pLimit(2);
+// Calls run on libuv's four threads, which file reads and password hashes need too. Each kind has
+// its own queue, so that neither a panned map nor a long day holds up the other, or naming a pin.
+export const PARALLEL_ROUTES = 2;
+const routing = pLimit(PARALLEL_ROUTES);
+const locating = pLimit(1);
 const drawing = pLimit(1);
 const MOST_WAITING_TILES = 500;
 
@@ -46,7 +48,7 @@ export function openEngine(folder, log) {
 
   return {
     route: (request) => routing(call, 'route', request),
-    locate: (request) => routing(call, 'locate', request),
+    locate: (request) => locating(call, 'locate', request),
     async tile(request) {
       if (drawing.pendingCount >= MOST_WAITING_TILES) throw new Refusal('map_busy');
       return drawing(call, 'tile', request);
