@@ -1,4 +1,4 @@
-const DELETED = 'Deleted user';
+import { nameOrDeleted } from './chat/wording.js';
 
 const SENTENCES = {
   createCode: (actor) => `${actor} created an invite code`,
@@ -20,5 +20,5 @@ export function describeEntry({ action, actorId, actorName, subjectId, subjectNa
   if (action === 'demote' && actorId && actorId === subjectId) {
     return `${actorName} stepped down as admin`;
   }
-  return SENTENCES[action](actorName ?? DELETED, subjectName ?? DELETED);
+  return SENTENCES[action](nameOrDeleted(actorName), nameOrDeleted(subjectName));
 }

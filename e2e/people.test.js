@@ -86,7 +86,7 @@ test('Acceptance check 3: once approved, the waiting user sees the Roadbook and 
 
   const organizer = await app.open(t, olga, `/rallies/${rally.id}`);
   await openTab(organizer, 'People, 1 new');
-  await see(organizer, /^Asked /);
+  await see(organizer, /^(Today|Yesterday), \d\d:\d\d$/);
   await assertAccessible(organizer);
   await press(organizer, 'Approve Pia');
   await see(organizer, 'Participants (1)');
@@ -112,6 +112,12 @@ test('Acceptance check 4: a participant opens People and finds no invite code or
   assert.doesNotMatch(await everythingIn(page), new RegExp(`${code}|Invite code|"Pia|>Pia`));
   assert.ok(!asked.some((url) => url.includes('invite-code')));
   await assertAccessible(page);
+
+  await row(page, 'Olga').click();
+  await row(dialog(page), 'Private message').waitFor();
+  assert.equal(await row(dialog(page), 'Make|Remove|Transfer').count(), 0);
+  await row(dialog(page), 'Private message').click();
+  await page.waitForURL(/\/chat\/./);
 });
 
 test('a link opened while signed out survives signing up and the profile', async (t) => {

@@ -1,11 +1,11 @@
 import { describeEntry } from '@rally-roadbook/domain/memberHistory.js';
 import { FlashList } from '@shopify/flash-list';
+import { dayOf, timeOf } from '../components/chat/chatTimes.js';
 import { Column } from '../components/layout/Column.js';
 import { EmptyState } from '../components/layout/EmptyState.js';
 import { Page } from '../components/layout/Page.js';
 import { ResourceView } from '../components/layout/ResourceView.js';
 import { GroupedRow } from '../components/people/GroupedRow.js';
-import { formatMoment } from '../components/people/formatMoment.js';
 import { Button } from '../components/ui/Button.js';
 import { IconDisc } from '../components/ui/IconDisc.js';
 import { ListRow } from '../components/ui/ListRow.js';
@@ -49,7 +49,7 @@ export function MemberHistoryScreen({ rally }) {
                   <ListRow
                     leading={<IconDisc {...LOOKS[item.action]} />}
                     title={describeEntry(item)}
-                    subtitle={formatMoment(item.createdAt)}
+                    subtitle={`${dayOf(item.createdAt)}, ${timeOf(item.createdAt)}`}
                   />
                 </GroupedRow>
               </Column>

@@ -1,8 +1,10 @@
 import { dialLink } from '@rally-roadbook/domain/links.js';
 import { ROLE_NAMES } from '@rally-roadbook/domain/memberList.js';
 import { mayDo } from '@rally-roadbook/domain/membership.js';
+import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 import { useState } from 'react';
+import { startConversation } from '../../stores/conversationsStore.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 import { ActionRow } from '../ui/ActionRow.js';
@@ -36,6 +38,28 @@ function Portrait({ member: { displayName, photoUrl, role } }) {
   );
 }
 
+function ContactRows({ rally, member: { userId, phone }, onLeave }) {
+  const navigation = useNavigation();
+  async function write() {
+    const { id } = await startConversation(rally.id, { kind: 'direct', memberIds: [userId] });
+    onLeave();
+    navigation.navigate('Conversation', { rallyId: rally.id, conversationId: id });
+  }
+  return (
+    <RowGroup>
+      <ActionRow icon="comment" title="Private message" onPress={write} />
+      {!!phone && (
+        <ActionRow
+          icon="phone"
+          title="Call"
+          subtitle={phone}
+          onPress={() => openURL(dialLink(phone))}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
 /** A member, the ways to reach them, and whatever the viewer's role may do to them. */
 export function MemberSheet({ rally, member, invite, onClose }) {
   const [chosen, setChosen] = useState(null);
@@ -59,16 +83,7 @@ export function MemberSheet({ rally, member, invite, onClose }) {
   return (
     <Sheet title={member.displayName} onClose={onClose}>
       <Portrait member={member} />
-      {!isSelf && !!member.phone && (
-        <RowGroup>
-          <ActionRow
-            icon="phone"
-            title="Call"
-            subtitle={member.phone}
-            onPress={() => openURL(dialLink(member.phone))}
-          />
-        </RowGroup>
-      )}
+      {!isSelf && <ContactRows rally={rally} member={member} onLeave={onClose} />}
       {actions.length > 0 && (
         <RowGroup>
           {actions.map((action) => {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/index.js';
+import { dayOf, timeOf } from '../chat/chatTimes.js';
 import { Row } from '../layout/Row.js';
 import { Avatar } from '../ui/Avatar.js';
 import { Button } from '../ui/Button.js';
 import { Pill } from '../ui/Pill.js';
 import { Text } from '../ui/Text.js';
-import { formatMoment } from './formatMoment.js';
 import { TickRow } from './TickRow.js';
 
 const EARLIER = {
@@ -36,7 +36,7 @@ export function RequestRow({ request, queue }) {
         <View style={styles.words}>
           <Text variant="strong">{displayName}</Text>
           <Text variant="small" color="textSoft">
-            Asked {formatMoment(requestedAt)}
+            {dayOf(requestedAt, 'd MMM')}, {timeOf(requestedAt)}
           </Text>
           {!!phone && (
             <Text variant="small" color="textSoft">
