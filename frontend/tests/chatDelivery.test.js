@@ -1,0 +1,137 @@
+import { waitFor } from '@testing-library/react-native';
+import { readOutbox } from '../src/database/chatCache.js';
+import { startSocket } from '../src/services/socket.js';
+import { conversations } from '../src/stores/conversationsStore.js';
+import { forgetEverything } from '../src/stores/forgetting.js';
+import { queueMessage, resumeOutbox } from '../src/stores/outboxStore.js';
+import { createThread } from '../src/stores/threadStore.js';
+import { aConversation, aMessage } from './support/chat.js';
+import { server } from './support/fakeServer.js';
+import { aRally, signInAs } from './support/render.js';
+
+let stopSocket;
+
+function connect() {
+  stopSocket?.();
+  stopSocket = startSocket();
+  server.socket.accept();
+}
+
+beforeEach(() => signInAs({ rallies: [aRally()] }));
+afterEach(() => stopSocket());
+
+const range = (first, last) => Array.from({ length: last - first + 1 }, (_, i) => first + i);
+const receive = (message) => server.socket.deliver({ type: 'message', ...message });
+
+describe('the outbox', () => {
+  const queue = (text, conversationId = 'group1') =>
+    queueMessage('rally1', { conversationId, text, photoUrl: null, mentions: [] });
+  const expectSent = (texts) =>
+    waitFor(() => expect(server.socket.sent.map(({ text }) => text)).toEqual(texts));
+  const answerLast = (frame) =>
+    server.socket.deliver({ ...frame, clientId: server.socket.sent.at(-1).clientId });
+  const STORED = { type: 'message', ...aMessage(1) };
+
+  test('after a restart it goes on where it was, under the same client id', async () => {
+    connect();
+    queue('First');
+    queue('Second');
+    await expectSent(['First']);
+    const [{ clientId }] = server.socket.sent;
+
+    forgetEverything();
+    connect();
+    resumeOutbox('rally1');
+    queue('Third');
+    await expectSent(['First']);
+    expect(server.socket.sent[0].clientId).toBe(clientId);
+    [1, 2, 3].forEach(() => answerLast(STORED));
+    await expectSent(['First', 'Second', 'Third']);
+    expect(await readOutbox('rally1')).toEqual([]);
+  });
+
+  test('a passing fault is tried again before what follows; a refusal holds nothing up', async () => {
+    connect();
+    queue('First');
+    queue('Second');
+    await expectSent(['First']);
+    answerLast({ type: 'error', status: 503, message: 'No database' });
+    queue('Elsewhere', 'group2');
+    await expectSent(['First', 'Elsewhere', 'First']);
+
+    answerLast({ type: 'error', status: 400, message: 'No' });
+    await expectSent(['First', 'Elsewhere', 'First', 'Second']);
+    expect((await readOutbox('rally1'))[0]).toMatchObject({ text: 'First', refused: true });
+  });
+});
+
+describe('an open conversation', () => {
+  let newest;
+  let thread;
+  let stopThread;
+
+  const expectShown = (first, last) =>
+    waitFor(() =>
+      expect(thread.store.getState().data.map(({ seq }) => seq)).toEqual(range(first, last)),
+    );
+
+  function openThread() {
+    stopThread?.();
+    thread = createThread(aConversation());
+    stopThread = thread.start();
+  }
+
+  beforeEach(async () => {
+    newest = 60;
+    server.on('GET /conversations/group1/messages', ({ params: { after, before, limit } }) => {
+      const all = range(1, before ? before - 1 : newest).map((seq) => aMessage(seq));
+      return after === undefined ? all.slice(-limit) : all.slice(after, after + limit);
+    });
+    connect();
+    openThread();
+    await expectShown(11, 60);
+  });
+  afterEach(() => stopThread());
+
+  test('asks for what follows its last number after a reconnection', async () => {
+    newest = 70;
+    connect();
+    await expectShown(11, 70);
+    expect(server.requests.findLast(({ params }) => params).params.after).toBe(60);
+  });
+
+  test('holds back a message until those before it are there', async () => {
+    newest = 63;
+    receive(aMessage(63));
+    expect(thread.store.getState().data.at(-1).seq).toBe(60);
+    await expectShown(11, 63);
+  });
+
+  test('starts again at the newest when it is far behind, and pages back from there', async () => {
+    newest = 1000;
+    connect();
+    await expectShown(951, 1000);
+    await thread.loadEarlier();
+    await expectShown(901, 1000);
+  });
+
+  test('shows the last messages without a connection', async () => {
+    server.off('GET /conversations/group1/messages');
+    openThread();
+    await expectShown(31, 60);
+  });
+});
+
+test('a list that was fetched before a message came does not undo its unread count', async () => {
+  let answer;
+  server.on('GET /rallies/rally1/conversations', () => new Promise((given) => (answer = given)));
+  connect();
+  await conversations.open('rally1');
+  [aMessage(1), aMessage(2), aMessage(3, { senderId: 'ana' })].forEach(receive);
+  answer([aConversation({ lastMessage: aMessage(1), unreadCount: 1 })]);
+  await waitFor(() =>
+    expect(conversations.get('rally1').data).toMatchObject([
+      { lastMessage: { seq: 3 }, unreadCount: 2 },
+    ]),
+  );
+});
