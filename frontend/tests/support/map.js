@@ -1,4 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { server } from './fakeServer.js';
+
+/** Maps and the place search ask for it, and an unanswered request counts as being offline. */
+export const serveRegion = () =>
+  server.on('GET /region', { name: 'Andorra', bounds: [1.4, 42.4, 1.8, 42.7], builtAt: '2027' });
 
 const send = (element, handler, nativeEvent) =>
   act(async () => void element.props[handler]({ nativeEvent }));

@@ -1,0 +1,184 @@
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+import { at, routed, shaped, stop } from '@rally-roadbook/domain/tests/program/drafts.js';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RouteEditorScreen } from '../src/screens/RouteEditorScreen.js';
+import { camera } from './support/fakeMap.js';
+import { server } from './support/fakeServer.js';
+import {
+  dragMarker,
+  holdMap,
+  line,
+  marker,
+  readyMap,
+  serveRegion,
+  tapMap,
+  tapMarker,
+} from './support/map.js';
+import { aDraft, serveDraft } from './support/program.js';
+import { aRally, deliver, renderScreen } from './support/render.js';
+
+jest.mock('react-native-maps', () => require('./support/fakeMap.js'));
+
+const STAGE = 'Vella_Canillo';
+const plain = () => aDraft([stop('Vella', 0), stop('Canillo', 40)]);
+const through = (...waypoints) => routed(shaped(plain(), STAGE, waypoints));
+const named = (name, km) => ({ ...at(km, 2), name });
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+/** `saved()` is the stage as the server has it. */
+async function shape(draft, stageId = STAGE) {
+  const served = serveDraft(draft);
+  server.on('GET /places/nearby', ({ params }) => ({
+    road: `Road ${Math.round((params.lon - 1.5) * 82)}`,
+    locality: 'Ordino',
+  }));
+  await renderScreen(RouteEditorScreen, { rally: aRally(), params: { stageId } });
+  if (stageId === STAGE) await readyMap();
+  const saved = () => served.draft.days[0].stages[0];
+  const expectSaved = (names) =>
+    waitFor(() => expect(saved().waypoints.map(({ name }) => name)).toEqual(names));
+  return { served, saved, expectSaved };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  serveRegion();
+});
+
+test('tapped and held points land in driving order, named, and leave the line dashed', async () => {
+  const { expectSaved } = await shape(plain());
+  expect(line(STAGE).props.lineDashPattern).toBeUndefined();
+
+  await tapMap(at(30, 2));
+  await holdMap(at(10, 2));
+  await expectSaved(['Road 10, Ordino', 'Road 30, Ordino']);
+  expect(screen.getByText('2 of 25')).toBeOnTheScreen();
+  expect(screen.getByText('Route needs update')).toBeOnTheScreen();
+  expect(line(STAGE).props.lineDashPattern).toHaveLength(2);
+});
+
+test('the map is fitted once, and holds still through an edit and an update', async () => {
+  await shape(plain());
+  await tapMap(at(20, 30));
+  await press('Update route');
+  expect(await screen.findByText('+0.0 km, +0 min')).toBeOnTheScreen();
+  expect(line('previous')).toBeOnTheScreen();
+  expect(camera.fitToCoordinates).toHaveBeenCalledTimes(1);
+  expect(camera.animateCamera).not.toHaveBeenCalled();
+});
+
+test('a press on a marker, which Android also reports to the map, adds nothing', async () => {
+  await shape(through(named('A', 10)));
+  await tapMap(at(10, 2), { action: 'marker-press' });
+  expect(screen.getByText('1 of 25')).toBeOnTheScreen();
+});
+
+test('waypoints are dragged, reordered and removed, and each step is undone in turn', async () => {
+  const { expectSaved } = await shape(through(named('A', 10), named('B', 20), named('C', 30)));
+  await dragMarker('waypoint-1', at(12, 4));
+  await expectSaved(['Road 12, Ordino', 'B', 'C']);
+  await tapMarker('waypoint-3');
+  await press('Earlier');
+  await expectSaved(['Road 12, Ordino', 'C', 'B']);
+  await press('Remove waypoint 1');
+  await expectSaved(['C', 'B']);
+
+  for (const names of [
+    ['Road 12, Ordino', 'C', 'B'],
+    ['Road 12, Ordino', 'B', 'C'],
+    ['A', 'B', 'C'],
+  ]) {
+    await press('Undo');
+    await expectSaved(names);
+  }
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('Undo does not reach past the change of another editor', async () => {
+  const { served, expectSaved } = await shape(through(named('A', 10)));
+  await press('Remove waypoint 1');
+  await expectSaved([]);
+  served.byOther({
+    type: 'shapeStage',
+    dayId: 'd-0',
+    stageId: STAGE,
+    waypoints: [named('Theirs', 5)],
+  });
+  await deliver({ type: 'draft', rallyId: 'rally1', draftVersion: served.draft.draftVersion });
+  expect(await screen.findByText('Theirs')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a place from the search keeps its name', async () => {
+  const { expectSaved } = await shape(plain());
+  server.on('GET /places', [{ ...named('Coll d’Ordino', 20), type: 'poi', locality: 'Ordino' }]);
+  await press('Add a place to pass');
+  fireEvent.changeText(await screen.findByLabelText('Search a place'), 'coll');
+  await press(/Coll d’Ordino/);
+  await expectSaved(['Coll d’Ordino']);
+});
+
+test('the 26th waypoint is refused by the name of the limit', async () => {
+  await shape(through(...Array.from({ length: 25 }, (_, km) => at(km + 1, 1))));
+  await tapMap(at(35));
+  expect(await screen.findByText('A stage can have at most 25 waypoints.')).toBeOnTheScreen();
+  expect(screen.getByText('25 of 25')).toBeOnTheScreen();
+  expect(server.bodiesOf('POST /rallies/rally1/edits')).toEqual([]);
+});
+
+test('without a connection a waypoint is taken back, with the reason', async () => {
+  await shape(plain());
+  server.off('POST /rallies/rally1/edits');
+  await tapMap(at(20, 2));
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 25')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a stage gets road options of its own, and gives them up again', async () => {
+  const { saved } = await shape(plain());
+  const flip = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  flip('Same as the rally', false);
+  await screen.findByLabelText('Avoid tolls');
+  flip('Avoid tolls', true);
+  await waitFor(() =>
+    expect(saved().roadOptions).toEqual({
+      avoidMotorways: true,
+      avoidTolls: true,
+      avoidFerries: false,
+    }),
+  );
+  flip('Same as the rally', true);
+  await waitFor(() => expect(saved().roadOptions).toBeNull());
+});
+
+test('a spur and a missed stop are marked on the map until the points change', async () => {
+  const draft = through(named('Arinsal', 20));
+  draft.days[0].stages[0].flags = [
+    { kind: 'spur', pointIndex: 1, distanceM: 3200 },
+    { kind: 'missed', pointIndex: 2, distanceM: 2400 },
+  ];
+  await shape(draft);
+  expect(marker('waypoint-1')).toHaveTextContent(/Out and back, 3.2 km each way/);
+  expect(marker('Canillo')).toHaveTextContent(/The road ends 2.4 km away/);
+
+  await tapMap(at(5, 1));
+  expect(screen.queryByText(/Out and back/)).toBeNull();
+});
+
+test('a stage with no route keeps its line, and says which point is to blame', async () => {
+  await shape(shaped(plain(), STAGE, [named('Lake', 20)]));
+  const explanation = 'Waypoint 1 has no road near it.';
+  const stages = [{ stageId: STAGE, cause: 'no_road_near', pointIndex: 1, explanation }];
+  server.on('POST /days/d-0/generate', new Refusal('no_route', { stages }));
+  await press('Update route');
+  expect(await screen.findByText(explanation)).toBeOnTheScreen();
+  expect(marker('waypoint-1')).toHaveTextContent(/No road near/);
+  expect(line(STAGE).props.coordinates).toHaveLength(2);
+});
+
+test('a link to a stage that has gone says so', async () => {
+  await shape(plain(), 'Vella_Soldeu');
+  expect(await screen.findByText('This stage is not in the program')).toBeOnTheScreen();
+});
