@@ -16,10 +16,10 @@ import { Toggle } from '../ui/Toggle.js';
 
 const HINTS = {
   off: 'Only this rally’s members will see it',
-  locating: 'Waiting for a position from this device…',
-  on: 'This rally’s members see where you are',
+  locating: 'Waiting for a position…',
+  on: 'This rally’s members can see it',
   elsewhere: 'Shared from another of your devices',
-  offline: 'No connection, so nothing is being sent',
+  offline: 'No connection, so nothing is sent',
   finished: 'Ended when the rally finished',
 };
 

@@ -20,8 +20,8 @@ const DIRECTIONS = [
 
 const describe = ({ direction, stop }) =>
   direction === 'to'
-    ? `There: to the first stop, ${stop.name}.`
-    : `Back: from the last stop, ${stop.name}.`;
+    ? `To the first stop, ${stop.name}.`
+    : `Home from the last stop, ${stop.name}.`;
 
 /** Edits `plan`, a `{direction, origin}`, whose unrouted `legs` are given. */
 export function TripPlanner({ rallyId, plan, legs, onChange, onDone, canCancel }) {
@@ -52,7 +52,7 @@ export function TripPlanner({ rallyId, plan, legs, onChange, onDone, canCancel }
           <OpenInNavigation
             key={leg.direction}
             kind="secondary"
-            label={`Open the drive ${leg.direction === 'to' ? 'there' : 'back'} in a navigation app`}
+            label={`Navigation app: drive ${leg.direction === 'to' ? 'there' : 'home'}`}
             points={endsOf(leg, origin)}
           />
         ))}

@@ -5,6 +5,12 @@ export const roadArea = {
   background: [SharingKeeper],
   screens: [
     {
+      name: 'Feed',
+      path: 'rallies/:rallyId/feed',
+      title: 'Photos and updates',
+      component: lazyComponent(() => import('../../screens/FeedScreen.js'), 'FeedScreen'),
+    },
+    {
       name: 'TransferTrip',
       path: 'rallies/:rallyId/transfer-trip',
       title: 'My transfer trip',
@@ -15,6 +21,12 @@ export const roadArea = {
     },
   ],
   moreRows: [
+    {
+      title: 'Photos and updates',
+      subtitle: 'What the group has seen along the way',
+      icon: 'images',
+      screen: 'Feed',
+    },
     {
       title: 'My transfer trip',
       subtitle: 'Your own drive there and back. Only you see it',

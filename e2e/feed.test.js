@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newMember } from '../backend/tests/support/members.js';
+import { plainImage } from '../backend/tests/support/photos.js';
+import { publishedRally } from '../backend/tests/support/program.js';
+import { appForFile } from './support/app.js';
+import {
+  assertAccessible,
+  button,
+  dialog,
+  field,
+  press,
+  screenshot,
+  see,
+  seeNo,
+} from './support/page.js';
+
+const app = await appForFile();
+
+const NEW_POST = 'Post a photo or an update';
+
+async function tour() {
+  const olga = await app.signUp('Olga');
+  const rally = await publishedRally(olga);
+  const ben = await newMember(app.server, olga, rally.id, 'Ben Okafor');
+  const post = (person, text) => person.ok.post(`/rallies/${rally.id}/posts`, { text });
+  return { olga, ben, rally, post, path: `/rallies/${rally.id}/feed` };
+}
+
+test('a photo posted at a stop reaches another member, and an editor deletes it', async (t) => {
+  const { olga, ben, rally, post, path } = await tour();
+  const olgas = await app.open(t, olga, path, { size: 'laptop' });
+  const bens = await app.open(t, ben, path);
+  await see(bens, 'No posts yet');
+  await screenshot(bens, 'feed-empty');
+  await post(olga, 'Fuel is cheapest before the bridge.');
+  await see(bens, 'Fuel is cheapest before the bridge.');
+  assert.equal(await button(bens, 'Delete post by Olga').count(), 0);
+
+  const stop = rally.program.days[0].stops[1];
+  await press(bens, NEW_POST);
+  await field(bens, 'Your update').fill('<b>Coffee</b> with a view');
+  const chooser = bens.waitForEvent('filechooser');
+  await press(bens, 'Add a photo');
+  const buffer = await plainImage(3000, 2000).png().toBuffer();
+  await (await chooser).setFiles({ name: 'view.png', mimeType: 'image/png', buffer });
+  await button(bens, /^Remove/).waitFor();
+  await press(bens, stop.name);
+  await assertAccessible(bens);
+  await screenshot(bens, 'feed-sheet');
+  const thumbnail = olgas.waitForResponse(/\/media\/.*size=thumb/);
+  await press(bens, 'Post');
+
+  await see(olgas, '<b>Coffee</b> with a view');
+  await see(olgas, stop.name);
+  assert.equal((await thumbnail).status(), 200);
+  await button(bens, 'Delete post by Ben Okafor').waitFor();
+  await assertAccessible(bens);
+  await screenshot(bens, 'feed-phone');
+  await screenshot(olgas, 'feed-laptop');
+
+  await press(bens, 'Enlarge: Photo by Ben Okafor');
+  await dialog(bens).getByRole('img', { name: 'Photo by Ben Okafor' }).waitFor();
+  await press(olgas, 'Delete post by Ben Okafor');
+  await press(dialog(olgas), 'Delete');
+  await seeNo(bens, '<b>Coffee</b> with a view');
+  assert.equal(await bens.getByRole('dialog').count(), 0);
+});
+
+test('older posts load on scrolling, and a post that fails keeps its text', async (t) => {
+  const { olga, ben, post, path } = await tour();
+  for (let count = 1; count <= 45; count += 1) await post(olga, `Update ${count}`);
+  const page = await app.open(t, ben, path);
+  await see(page, 'Update 45');
+  await page.mouse.move(195, 400);
+  const oldest = page.getByText('Update 1', { exact: true });
+  for (let turns = 0; turns < 300 && !(await oldest.isVisible()); turns += 1) {
+    await page.mouse.wheel(0, 400);
+  }
+  await oldest.waitFor();
+
+  await press(page, NEW_POST);
+  await field(page, 'Your update').fill('No signal up here');
+  await page.context().setOffline(true);
+  await press(page, 'Post');
+  await see(dialog(page), 'Needs connection');
+  await page.context().setOffline(false);
+  await press(page, 'Post');
+  await see(page.getByRole('article'), 'No signal up here');
+});

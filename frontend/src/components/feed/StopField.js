@@ -1,0 +1,57 @@
+import { formatDay } from '@rally-roadbook/domain/format.js';
+import { STOP_TYPES } from '@rally-roadbook/domain/program/stopTypes.js';
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { useTheme } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
+import { Section } from '../layout/Section.js';
+import { Chip } from '../ui/Chip.js';
+import { RoundButton } from '../ui/RoundButton.js';
+import { Text } from '../ui/Text.js';
+
+/** Chooses one stop's id or none, a day at a time, starting with today. Each of `days` has stops. */
+export function StopField({ days, value, onChange }) {
+  const { stopColors } = useTheme();
+  const [browsedId, setBrowsedId] = useState(null);
+  const today = format(new Date(), 'yyyy-MM-dd');
+  const day =
+    days.find(({ id }) => id === browsedId) ??
+    days.findLast(({ date }) => date <= today) ??
+    days[0];
+
+  const step = (by, icon, label) => {
+    const target = days[days.indexOf(day) + by];
+    const turn = () => {
+      setBrowsedId(target.id);
+      // A choice that is out of sight would be a surprise in the post.
+      onChange(null);
+    };
+    return <RoundButton kind="card" icon={icon} label={label} disabled={!target} onPress={turn} />;
+  };
+
+  return (
+    <Section title="At a stop (optional)">
+      {days.length > 1 && (
+        <Row spread>
+          {step(-1, 'chevron-left', 'Earlier day')}
+          <Text variant="strong" center style={{ flex: 1 }}>
+            {`Day ${day.index + 1} · ${formatDay(day.date, 'EEE d MMM')}`}
+          </Text>
+          {step(1, 'chevron-right', 'Later day')}
+        </Row>
+      )}
+      <Row wrap>
+        {day.stops.map(({ id, name, type }) => (
+          <Chip
+            key={id}
+            label={name}
+            icon={id === value ? 'check' : STOP_TYPES[type].icon}
+            color={stopColors[type]}
+            selected={id === value}
+            onPress={() => onChange(id === value ? null : id)}
+          />
+        ))}
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,123 @@
+import { stop } from '@rally-roadbook/domain/tests/program/drafts.js';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FeedScreen } from '../src/screens/FeedScreen.js';
+import { pickPhoto, uploadPhoto } from '../src/services/photos.js';
+import { createFeedStore } from '../src/stores/feedStore.js';
+import { server } from './support/fakeServer.js';
+import { aDraft, aPublished } from './support/program.js';
+import { aRally, deliver, renderScreen } from './support/render.js';
+
+jest.mock('../src/services/photos.js', () => ({ pickPhoto: jest.fn(), uploadPhoto: jest.fn() }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+const LIST = 'GET /rallies/rally1/posts';
+const ADD = 'POST /rallies/rally1/posts';
+
+const aPost = (seq, fields) => ({
+  id: `post${seq}`,
+  rallyId: 'rally1',
+  seq,
+  authorId: 'ben',
+  authorName: 'Ben',
+  text: `Update ${seq}`,
+  createdAt: '2027-06-10T09:00:00.000Z',
+  ...fields,
+});
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const type = async (text) =>
+  fireEvent.changeText(await screen.findByLabelText('Your update'), text);
+const deleteButtons = () => screen.queryAllByLabelText(/^Delete post/);
+
+function openFeed(posts, role = 'participant') {
+  server.on(LIST, posts);
+  server.on(ADD, ({ body }) => aPost(9, { ...body, authorId: 'ana', authorName: 'Ana Torres' }));
+  server.on('GET /rallies/rally1/program', aPublished(aDraft([stop('Ordino', 0), stop('Pal', 9)])));
+  return renderScreen(FeedScreen, { rally: aRally({ role }) });
+}
+
+test('a photo from the camera is posted with its text and stop', async () => {
+  pickPhoto.mockResolvedValue({ uri: 'file:///view.jpg', width: 800, height: 600 });
+  uploadPhoto.mockResolvedValue('/api/v1/media/view');
+  await openFeed([]);
+  await press('Post a photo or an update');
+  await type(' What a view ');
+  await press('Take a photo');
+  await press('Pal');
+  await press('Post');
+
+  expect(await screen.findByLabelText('Enlarge: Photo by Ana Torres')).toBeOnTheScreen();
+  expect(pickPhoto).toHaveBeenLastCalledWith('camera');
+  expect(server.bodiesOf(ADD)).toMatchObject([
+    { text: 'What a view', stopId: 'Pal', photoUrl: '/api/v1/media/view' },
+  ]);
+});
+
+test('with the camera denied the app explains, and a text is still posted', async () => {
+  const denial = new Error('Rally Roadbook may not use the camera.');
+  pickPhoto.mockRejectedValue(Object.assign(denial, { code: 'permission_denied' }));
+  await openFeed([]);
+  await press('Post a photo or an update');
+  await press('Take a photo');
+  expect(await screen.findByText(denial.message)).toBeOnTheScreen();
+  await press('Post');
+  expect(await screen.findByText('Write something or add a photo.')).toBeOnTheScreen();
+  await type('Fog on the pass');
+  await press('Post');
+  expect(await screen.findByText('Fog on the pass')).toBeOnTheScreen();
+});
+
+test('a post that fails keeps its text, and is tried again under the same id', async () => {
+  await openFeed([]);
+  server.off(ADD);
+  await press('Post a photo or an update');
+  await type('Fog on the pass');
+  await press('Post');
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  await press('Post');
+  const [first, second] = server.bodiesOf(ADD);
+  expect(first).toMatchObject({ text: 'Fog on the pass', clientId: expect.any(String) });
+  expect(second).toEqual(first);
+});
+
+test('a participant can delete only their own post, after a question', async () => {
+  server.on('DELETE /posts/post2', null);
+  await openFeed([aPost(2, { authorId: 'ana', authorName: 'Ana Torres' }), aPost(1)]);
+  await screen.findByText('Update 2');
+  expect(deleteButtons()).toHaveLength(1);
+  await press('Delete post by Ana Torres');
+  await press('Delete');
+  await waitFor(() => expect(screen.queryByText('Update 2')).toBeNull());
+});
+
+test('an admin can delete any post, also a deleted user’s', async () => {
+  await openFeed([aPost(2), aPost(1, { authorId: null, authorName: null })], 'admin');
+  expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
+  expect(deleteButtons()).toHaveLength(2);
+});
+
+test('posts come and go live, and a slow page undoes neither', async () => {
+  let answer;
+  await openFeed([aPost(1)]);
+  server.on(LIST, () => new Promise((resolve) => (answer = resolve)));
+  await act(async () => server.socket.accept());
+  await deliver({ type: 'post', ...aPost(2) });
+  await deliver({ type: 'post', ...aPost(3, { rallyId: 'rally2' }) });
+  await deliver({ type: 'post_deleted', rallyId: 'rally1', id: 'post1' });
+  await act(async () => answer([aPost(1)]));
+  expect(screen.getAllByText(/^Update/).map(({ children }) => children[0])).toEqual(['Update 2']);
+});
+
+test('older pages follow each other until the first post', async () => {
+  const all = Array.from({ length: 45 }, (_, at) => aPost(45 - at));
+  server.on(LIST, ({ params: { before = Infinity, limit } }) =>
+    all.filter(({ seq }) => seq < before).slice(0, limit),
+  );
+  const feed = createFeedStore('rally1').getState;
+  await feed().refresh();
+  for (const length of [20, 40]) {
+    expect(feed().data).toHaveLength(length);
+    await feed().loadOlder();
+  }
+  expect(feed()).toMatchObject({ data: all, hasOlder: false });
+});

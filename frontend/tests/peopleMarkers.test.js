@@ -1,0 +1,88 @@
+import { act } from '@testing-library/react-native';
+import { usePeopleMarkers } from '../src/hooks/usePeopleMarkers.js';
+import { server } from './support/fakeServer.js';
+import { aRally, deliver, renderScreen } from './support/render.js';
+
+const MINUTE = 60_000;
+const LIST = 'GET /rallies/rally1/locations';
+
+let drawn;
+
+function Markers() {
+  const markers = usePeopleMarkers('rally1');
+  if (drawn.at(-1) !== markers) drawn.push(markers);
+  return null;
+}
+
+const position = (userId, fields) => ({
+  type: 'location',
+  rallyId: 'rally1',
+  userId,
+  displayName: userId.toUpperCase(),
+  lat: 42.5,
+  lon: 1.5,
+  updatedAt: new Date().toISOString(),
+  ageS: 0,
+  ...fields,
+});
+
+const pass = (ms) => act(async () => jest.advanceTimersByTime(ms));
+const shown = () => drawn.at(-1).map(({ caption, detail, greyed }) => [caption, detail, greyed]);
+
+async function watch(list) {
+  drawn = [];
+  server.on(LIST, list);
+  await renderScreen(Markers, { rally: aRally() });
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a marker has a name and an age, is grey after 10 minutes and gone after 2 hours', async () => {
+  await watch([position('ana'), position('ben')]);
+  expect(shown()).toEqual([
+    ['You', 'just now', false],
+    ['BEN', 'just now', false],
+  ]);
+  await pass(9.5 * MINUTE);
+  expect(shown()[1]).toEqual(['BEN', '9 min ago', false]);
+  await pass(MINUTE);
+  expect(shown()[1]).toEqual(['BEN', '10 min ago', true]);
+  await pass(110 * MINUTE);
+  expect(shown()).toEqual([]);
+});
+
+test('an old fix does not show as new when this clock is behind, or the frame was held up', async () => {
+  const halfAnHourAgo = new Date(Date.now() - 30 * MINUTE).toISOString();
+  await watch([position('ben', { ageS: 1800 }), position('cleo', { updatedAt: halfAnHourAgo })]);
+  expect(shown()).toEqual([
+    ['BEN', '30 min ago', true],
+    ['CLEO', '30 min ago', true],
+  ]);
+});
+
+test('500 positions redraw the markers once, and whoever has not moved keeps theirs', async () => {
+  await watch([position('ben')]);
+  const [bens] = drawn.at(-1);
+  const before = drawn.length;
+  for (let car = 0; car < 500; car += 1) await deliver(position(`car${car}`));
+  await pass(2000);
+  expect(drawn).toHaveLength(before + 1);
+  expect(drawn.at(-1)).toHaveLength(501);
+  expect(drawn.at(-1)[0]).toBe(bens);
+});
+
+test('another rally’s positions are not shown', async () => {
+  await watch([]);
+  await deliver(position('ben', { rallyId: 'rally2' }));
+  await pass(2000);
+  expect(shown()).toEqual([]);
+});
+
+test('a slow list does not bring back someone who has switched off meanwhile', async () => {
+  let answer;
+  await watch(() => new Promise((resolve) => (answer = resolve)));
+  await deliver({ type: 'sharing', rallyId: 'rally1', userId: 'ben', active: false });
+  await deliver(position('cleo'));
+  await act(async () => answer([position('ben'), position('dan')]));
+  expect(shown().map(([name]) => name)).toEqual(['CLEO', 'DAN']);
+});

@@ -1,0 +1,97 @@
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+import { at, lineThrough, stop } from '@rally-roadbook/domain/tests/program/drafts.js';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { RallyMap } from '../src/components/map/RallyMap.js';
+import { TransferTripScreen } from '../src/screens/TransferTripScreen.js';
+import { server } from './support/fakeServer.js';
+import { aDraft, aPublished } from './support/program.js';
+import { aRally, deliver, renderScreen } from './support/render.js';
+
+jest.mock('../src/components/map/RallyMap.js', () => ({ RallyMap: () => null }));
+
+const READ = 'GET /rallies/rally1/transfer-trip';
+const SAVE = 'PUT /rallies/rally1/transfer-trip';
+const HOME = { name: 'Secretville', type: 'stop', ...at(-40) };
+
+const aTrip = (first = stop('Ordino', 0), fields = {}) => ({
+  direction: 'to',
+  originName: HOME.name,
+  originLat: HOME.lat,
+  originLon: HOME.lon,
+  legs: [
+    {
+      direction: 'to',
+      stop: first,
+      date: '2027-03-27',
+      geometry: lineThrough([HOME, first]),
+      distanceM: 52_300,
+      durationS: 3900,
+    },
+  ],
+  ...fields,
+});
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const map = () => screen.UNSAFE_getByType(RallyMap).props;
+
+function openTrip(trip = new Refusal('no_transfer_trip')) {
+  server.on(READ, trip);
+  server.on('GET /rallies/rally1/program', aPublished(aDraft([stop('Ordino', 0), stop('Pal', 9)])));
+  return renderScreen(TransferTripScreen, { rally: aRally({ role: 'participant' }) });
+}
+
+test('a trip from a place that was searched shows its line, distance and time', async () => {
+  server.on('GET /places', [HOME]);
+  server.on(SAVE, aTrip());
+  await openTrip();
+  await press(/Choose your home town/);
+  fireEvent.changeText(await screen.findByLabelText('Search a place'), 'secret');
+  await press(/Secretville/);
+  await press('Generate route');
+
+  expect(await screen.findByText('Secretville to Ordino')).toBeOnTheScreen();
+  for (const words of ['52.3 km', '1 h 05 min', 'Open in navigation app']) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+  expect(map().lines).toHaveLength(1);
+  const { legs: _legs, ...plan } = aTrip();
+  expect(server.bodiesOf(SAVE)).toEqual([plan]);
+});
+
+test('a point on the map is named, and kept when there is no route from it', async () => {
+  server.on('GET /places/nearby', { ...HOME, lat: 0 });
+  server.on(SAVE, new Refusal('no_route', { cause: 'no_road_near', pointName: HOME.name }));
+  await openTrip();
+  await userEvent.press(await screen.findByRole('radio', { name: 'Both' }));
+  expect(screen.getByText(/first stop, Ordino.*last stop, Pal/s)).toBeOnTheScreen();
+  await act(() => map().onPress(at(-40)));
+  await press('Generate route');
+
+  expect(await screen.findByText('No drivable route between these points')).toBeOnTheScreen();
+  expect(screen.getByText('There is no road near Secretville.')).toBeOnTheScreen();
+  expect(screen.getByText('Secretville')).toBeOnTheScreen();
+  expect(server.bodiesOf(SAVE)).toMatchObject([{ direction: 'both', originLat: HOME.lat }]);
+});
+
+test('a new program moves the trip, or marks it as outdated', async () => {
+  await openTrip(aTrip());
+  await screen.findByText('Secretville to Ordino');
+  server.on(READ, aTrip(stop('Canillo', 4)));
+  await deliver({ type: 'published', rallyId: 'rally1', version: 2 });
+  expect(await screen.findByText('Secretville to Canillo')).toBeOnTheScreen();
+
+  server.on(
+    READ,
+    aTrip(undefined, { failure: { message: 'The published program has no stops yet.' } }),
+  );
+  await deliver({ type: 'published', rallyId: 'rally1', version: 3 });
+  expect(await screen.findByText(/still the route from before/)).toBeOnTheScreen();
+  expect(map().lines[0].dashed).toBe(true);
+});
+
+test('before the program is published there is nothing to plan', async () => {
+  server.on(READ, new Refusal('no_transfer_trip'));
+  server.on('GET /rallies/rally1/program', new Refusal('not_published'));
+  await renderScreen(TransferTripScreen, { rally: aRally({ publishedVersion: 0 }) });
+  expect(await screen.findByText('Nowhere to drive to yet')).toBeOnTheScreen();
+});
