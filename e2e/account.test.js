@@ -3,7 +3,15 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { createRally } from '../backend/tests/support/program.js';
 import { appForFile } from './support/app.js';
-import { assertAccessible, button, dialog, field, press, see } from './support/page.js';
+import {
+  assertAccessible,
+  button,
+  choosePhoto,
+  dialog,
+  field,
+  press,
+  see,
+} from './support/page.js';
 
 const app = await appForFile();
 
@@ -59,8 +67,7 @@ test('a profile photo is resized, uploaded and shown with no token in an address
   })
     .png()
     .toBuffer();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Add photo')]);
-  await chooser.setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await choosePhoto(page, 'Add photo', buffer);
   await button(page, 'Change photo').waitFor();
   await press(page, 'Save');
   await see(page, 'Your profile is saved.');

@@ -6,9 +6,9 @@ import { startTestServer } from '../../backend/tests/support/server.js';
 import { launchChromium } from './chromium.js';
 import { watchForProblems } from './problems.js';
 
-const BUILT_APP = process.env.WEB_DIR ?? join(import.meta.dirname, '../../frontend/dist');
+export const BUILT_APP = process.env.WEB_DIR ?? join(import.meta.dirname, '../../frontend/dist');
 
-export const SIZES = { phone: { width: 390, height: 844 }, laptop: { width: 1440, height: 900 } };
+const SIZES = { phone: { width: 390, height: 844 }, laptop: { width: 1440, height: 900 } };
 
 // What signing in leaves in the browser.
 async function storageOf(person, origin) {

@@ -24,6 +24,12 @@ export const seeNo = (scope, words) => text(scope, words).first().waitFor({ stat
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+/** Presses the button `name`, and answers the file dialog with these bytes. */
+export async function choosePhoto(page, name, buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
+  await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
 /** Resolves once the service worker holds the whole app, which can then start offline. */
 export const readyForOffline = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller);

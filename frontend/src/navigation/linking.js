@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { openedLink } from '../services/openedLink';
 import { SERVER_URL } from '../services/serverUrl';
@@ -18,6 +18,13 @@ function stateFromPath(path, options) {
   return { index: routes.length - 1, routes };
 }
 
+// A tab has the rally's id among its own params too, which would repeat it in the query.
+const pathFromState = (state, options) =>
+  getPathFromState(state, options).replace(
+    /^(\/rallies\/[^?]*)\?rallyId=[^&]*(&?)/,
+    (_, path, more) => (more ? `${path}?` : path),
+  );
+
 export const linking = {
   prefixes: [createURL('/'), SERVER_URL],
   config: {
@@ -25,4 +32,5 @@ export const linking = {
   },
   getInitialURL: openedLink,
   getStateFromPath: stateFromPath,
+  getPathFromState: pathFromState,
 };

@@ -2,10 +2,8 @@ import { can } from '@rally-roadbook/domain/permissions.js';
 import { Page } from '../components/layout/Page.js';
 import { Section } from '../components/layout/Section.js';
 import { RallyActions } from '../components/rally/RallyActions.js';
-import { Card } from '../components/ui/Card.js';
 import { ListRow } from '../components/ui/ListRow.js';
 import { RowGroup } from '../components/ui/RowGroup.js';
-import { Text } from '../components/ui/Text.js';
 
 const PARTICIPANT = { role: 'participant', status: 'approved' };
 
@@ -28,13 +26,6 @@ export function MoreScreen({ rally, slots, navigation }) {
 
   return (
     <Page title="More" subtitle={rally.name}>
-      {!!rally.description && (
-        <Section title="About this rally">
-          <Card>
-            <Text selectable>{rally.description}</Text>
-          </Card>
-        </Section>
-      )}
       <Section title="For you">{links(forEveryone)}</Section>
       {forEditors.length > 0 && <Section title="Organize">{links(forEditors)}</Section>}
       <Section title="This rally">

@@ -1,12 +1,11 @@
 import Constants from 'expo-constants';
 import { importLater } from './importLater';
 
-const { sentryDsn } = Constants.expoConfig.extra;
-
 let reporter;
 
 /** Without a DSN nothing is loaded and nothing is sent. */
 export function startCrashReports() {
+  const { sentryDsn } = Constants.expoConfig.extra;
   if (!sentryDsn) return;
   reporter = importLater(() => import('./sentry.js'))
     .then(({ startSentry }) => startSentry(sentryDsn))

@@ -44,7 +44,8 @@ async function send({ headers, ...request }) {
   }
   reportReach(true);
   // A late answer must not refill the stores that signing out has just emptied.
-  if (token !== currentToken()) throw new ApiError({ code: 'cancelled', message: 'Signed out' });
+  if (response.data && token !== currentToken())
+    throw new ApiError({ code: 'cancelled', message: 'Signed out' });
   return response.data;
 }
 

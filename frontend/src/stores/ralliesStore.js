@@ -1,4 +1,4 @@
-import { can } from '@rally-roadbook/domain/permissions.js';
+import { can, MEMBERSHIP_STATUSES, ROLES } from '@rally-roadbook/domain/permissions.js';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { keepOnlyRallies, readCache, writeCache } from '../database/cache.js';
@@ -6,13 +6,24 @@ import { api } from '../services/http.js';
 import { onChange, onFrame } from '../services/socket.js';
 import { forgetEditing, forgetRally, onForget } from './forgetting.js';
 
+const membershipWith = (status) => z.looseObject({ id: z.string(), role: z.enum(ROLES), status });
+
+const named = z.looseObject({ id: z.string(), name: z.string() });
+
 const cachedSchema = z.object({
   rallies: z.array(
-    z.looseObject({
-      id: z.string(),
-      name: z.string(),
-      membership: z.looseObject({ role: z.string(), status: z.string() }),
-    }),
+    z.union([
+      named.extend({
+        membership: membershipWith(z.enum(MEMBERSHIP_STATUSES).exclude(['approved'])),
+      }),
+      named.extend({
+        membership: membershipWith(z.literal('approved')),
+        startDate: z.iso.date(),
+        endDate: z.iso.date(),
+        memberCount: z.int(),
+        faces: z.array(z.looseObject({ userId: z.string() })),
+      }),
+    ]),
   ),
   checkedAt: z.iso.datetime(),
 });

@@ -1,8 +1,8 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { LANDSCAPES } from '../../theme/landscapes.js';
 import { HEIGHT, landscapeShapes, WIDTH } from './landscapeShapes.js';
+import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from './svgParts';
 
 /** Fills its parent with a landscape that is the same for the same `seed`. */
 export const Landscape = memo(function Landscape({ seed, paint: chosenPaint }) {

@@ -50,7 +50,7 @@ export function RallyCard({ rally, onPress, style }) {
 const useStyles = makeStyles(({ space }) => ({
   cover: { flexGrow: 1, minHeight: 210 },
   standing: { alignSelf: 'flex-end', margin: space.md },
-  name: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  name: { marginHorizontal: space.lg, marginBottom: space.md },
   facts: { paddingHorizontal: space.lg, paddingVertical: space.md },
   words: { flex: 1 },
 }));

@@ -16,10 +16,11 @@ const across = (steps, draw) =>
   Array.from({ length: steps + 1 }, (_, step) => draw(step / steps, step));
 
 function peaks(random, base, height) {
+  const steps = 8 + 2 * Math.floor(random() * 6);
   return filledBelow(
-    across(16, (share, step) => {
+    across(steps, (share, step) => {
       const rise = step % 2 ? 0.55 + random() * 0.45 : random() * 0.4;
-      const shift = step % 16 ? (random() - 0.5) * 50 : 0;
+      const shift = step % steps ? (random() - 0.5) * 50 : 0;
       return point(share * WIDTH + shift, base - rise * height);
     }),
   );

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { appForFile, BUILT_APP } from './support/app.js';
+import { button, field, press, readyForOffline, see } from './support/page.js';
+
+const webDir = await mkdtemp(join(tmpdir(), 'rally-web-'));
+await cp(BUILT_APP, webDir, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+const app = await appForFile({ env: { WEB_DIR: webDir } });
+after(() => rm(webDir, { recursive: true }));
+
+async function edit(name, pattern, replacement) {
+  const text = await readFile(join(webDir, name), 'utf8');
+  assert.match(text, pattern);
+  await writeFile(join(webDir, name), text.replace(pattern, replacement));
+}
+
+/** Changes the served files as a new build would, and lets the browser look for it. */
+async function release(page, name) {
+  await edit('index.html', /<html [^>]*>/, `<html lang="en" data-release="${name}">`);
+  await edit('sw.js', /(url:"index.html",revision:")\w+/, `$1${name}`);
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await see(page, 'A new version of the app is ready.');
+}
+
+const running = (page, name) => page.locator(`html[data-release="${name}"]`).waitFor();
+
+test('a new release is offered without disturbing a form, and taken on the next load', async (t) => {
+  const page = await app.open(t, await app.signUp('Ana'), '/rallies/new');
+  await readyForOffline(page);
+  await field(page, 'Name').fill('Half a name');
+
+  await release(page, 'second');
+  assert.equal(await field(page, 'Name').inputValue(), 'Half a name');
+  await press(page, 'Reload');
+  await running(page, 'second');
+  await button(page, 'Create rally').waitFor();
+
+  await release(page, 'third');
+  await page.reload();
+  await running(page, 'third');
+});

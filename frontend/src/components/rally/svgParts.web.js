@@ -1,0 +1,8 @@
+// The browser's own elements, which keeps react-native-svg out of the script that loads first.
+export const Circle = 'circle';
+export const Defs = 'defs';
+export const LinearGradient = 'linearGradient';
+export const Path = 'path';
+export const Rect = 'rect';
+export const Stop = 'stop';
+export const Svg = 'svg';

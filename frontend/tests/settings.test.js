@@ -1,0 +1,117 @@
+import { Refusal } from '@rally-roadbook/domain/refusal.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { MoreScreen } from '../src/screens/MoreScreen.js';
+import { ProfileScreen } from '../src/screens/ProfileScreen.js';
+import { SettingsScreen } from '../src/screens/SettingsScreen.js';
+import { pickPhoto } from '../src/services/photos.js';
+import { server } from './support/fakeServer.js';
+import { ANA, aRally, renderScreen } from './support/render.js';
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const slots = {
+  moreRows: [
+    { title: 'Photos', icon: 'image', screen: 'Feed' },
+    { title: 'Rally details', icon: 'pen', screen: 'EditRally', right: 'editDraft' },
+  ],
+  rallyRows: [],
+  settingsSections: [],
+};
+
+const press = async (name) =>
+  userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+
+describe('More', () => {
+  test.each([
+    ['owner', ['Photos', 'Rally details', 'Finish rally', 'Delete rally']],
+    ['admin', ['Photos', 'Rally details', 'Finish rally']],
+    ['participant', ['Photos']],
+  ])('offers the %s what the role allows', async (role, expected) => {
+    await renderScreen(MoreScreen, { rally: aRally({ role }), props: { slots } });
+    const all = ['Photos', 'Rally details', 'Finish rally', 'Delete rally'];
+    expect(all.filter((title) => screen.queryByText(title))).toEqual(expected);
+  });
+
+  test('deleting a rally names what goes, and does nothing if cancelled', async () => {
+    await renderScreen(MoreScreen, { rally: aRally({ memberCount: 12 }), props: { slots } });
+    await press('Delete rally');
+    expect(screen.getByText(/conversations.*photos.*deleted for 12 members/)).toBeOnTheScreen();
+    await press('Cancel');
+    expect(server.bodiesOf('DELETE /rallies/rally1')).toEqual([]);
+  });
+});
+
+describe('Settings', () => {
+  test('the units are kept on the device', async () => {
+    await renderScreen(SettingsScreen, { props: { slots } });
+    expect(screen.getByRole('radio', { name: 'Kilometres' })).toBeChecked();
+    await userEvent.press(screen.getByRole('radio', { name: 'Miles' }));
+    expect(screen.getByRole('radio', { name: 'Miles' })).toBeChecked();
+    expect(await AsyncStorage.getItem('units')).toBe('mi');
+  });
+
+  test('an organizer is told which rally keeps the account from being deleted', async () => {
+    await renderScreen(SettingsScreen, { rally: aRally(), props: { slots } });
+    await press('Delete account');
+    expect(screen.getByText(/You are the organizer of “Pyrenees Tour”/)).toBeOnTheScreen();
+    expect(server.bodiesOf('DELETE /me')).toEqual([]);
+  });
+});
+
+describe('a photo', () => {
+  const resize = jest.fn();
+  const saveAsync = jest.fn(async () => ({ uri: 'file:///resized.jpg' }));
+
+  function offer(width, height) {
+    resize.mockClear();
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: 'file:///a.heic', width, height }],
+    });
+    ImageManipulator.manipulate.mockReturnValue({
+      resize,
+      renderAsync: async () => ({ saveAsync }),
+    });
+  }
+
+  test.each([
+    [4000, 3000, [[{ width: 2048 }]]],
+    [3000, 4000, [[{ height: 2048 }]]],
+    [800, 600, []],
+  ])('of %d by %d becomes a JPEG of at most 2048', async (width, height, resizes) => {
+    offer(width, height);
+    await pickPhoto();
+    expect(resize.mock.calls).toEqual(resizes);
+    expect(saveAsync.mock.lastCall[0].format).toBe('jpeg');
+  });
+
+  test('from a camera that is not allowed is explained', async () => {
+    await expect(pickPhoto('camera')).rejects.toThrow(/may not use the camera/);
+  });
+
+  test('that is too large shows the error, and keeps the text for another try', async () => {
+    offer(4000, 3000);
+    server.on('POST /media', new Refusal('photo_too_large'));
+    server.on('PATCH /me', ({ body }) => ({ ...ANA, ...body }));
+    await renderScreen(ProfileScreen);
+    fireEvent.changeText(screen.getByLabelText('Display name'), 'Ana T.');
+    await press('Add photo');
+    await press('Save');
+    expect(screen.getByText('A photo can be at most 10 MB.')).toBeOnTheScreen();
+
+    await press('Remove');
+    await press('Save');
+    expect(server.bodiesOf('PATCH /me')).toEqual([
+      { displayName: 'Ana T.', phone: '', photoUrl: null },
+    ]);
+  });
+});
