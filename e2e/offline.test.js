@@ -5,7 +5,6 @@ import { PLACES } from '../backend/tests/support/demoRegion.js';
 import { eventually } from '../backend/tests/support/eventually.js';
 import { admit } from '../backend/tests/support/members.js';
 import { createRally, generateAndPublish, planDay } from '../backend/tests/support/program.js';
-import { PALETTES } from '../frontend/src/theme/palettes.js';
 import { appForFile } from './support/app.js';
 import {
   assertAccessible,
@@ -19,6 +18,8 @@ import {
 
 const app = await appForFile();
 const { port, stadium, carrasco, prado, cerro, lighthouse } = PLACES;
+
+const DAY_COLOURS = ['1f56c4', 'c2361c'];
 
 async function twoDayRally() {
   const [olga, ben] = await Promise.all([app.signUp('Olga'), app.signUp('Ben')]);
@@ -42,7 +43,7 @@ async function closeAndOpenOffline(page, path) {
 
 /** Waits until the map has drawn a line in the colour of that day. */
 function seeLineOfDay(page, index) {
-  const colour = Buffer.from(PALETTES.light.dayColors[index].slice(1), 'hex');
+  const colour = Buffer.from(DAY_COLOURS[index], 'hex');
   return eventually(async () => {
     const picture = await page
       .locator('canvas')
