@@ -17,28 +17,21 @@ async function edit(name, pattern, replacement) {
   await writeFile(join(webDir, name), text.replace(pattern, replacement));
 }
 
-/** Changes the served files as a new build would, and lets the browser look for it. */
-async function release(page, name) {
-  await edit('index.html', /<html [^>]*>/, `<html lang="en" data-release="${name}">`);
-  await edit('sw.js', /(url:"index.html",revision:")\w+/, `$1${name}`);
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await see(page, 'A new version of the app is ready.');
-}
-
-const running = (page, name) => page.locator(`html[data-release="${name}"]`).waitFor();
-
-test('a new release is offered without disturbing a form, and taken on the next load', async (t) => {
+test('a new release is offered without disturbing a form, until it is taken', async (t) => {
   const page = await app.open(t, await app.signUp('Ana'), '/rallies/new');
   await readyForOffline(page);
   await field(page, 'Name').fill('Half a name');
 
-  await release(page, 'second');
+  // What a new build changes.
+  await edit('index.html', /<html /, '<html data-release="next" ');
+  await edit('sw.js', /(url:"index.html",revision:")\w+/, '$1next');
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await see(page, 'A new version of the app is ready.');
   assert.equal(await field(page, 'Name').inputValue(), 'Half a name');
-  await press(page, 'Reload');
-  await running(page, 'second');
-  await button(page, 'Create rally').waitFor();
 
-  await release(page, 'third');
   await page.reload();
-  await running(page, 'third');
+  await field(page, 'Name').waitFor();
+  await press(page, 'Reload');
+  await page.locator('html[data-release="next"]').waitFor();
+  await button(page, 'Create rally').waitFor();
 });

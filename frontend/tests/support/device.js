@@ -21,6 +21,7 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
+jest.mock('react-native-maps', () => require('./fakeMap.js'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'AD' }] }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
