@@ -101,22 +101,25 @@ test('a reorder that parts a pair says how many waypoints go, and Undo brings th
 });
 
 test('two editors on one revision: one adds X, the other reorders, and X survives', async (t) => {
-  const { owner, ben, seeSaved, path } = await planned(ABCD.slice(0, 3));
+  const { rally, owner, ben, seeSaved, path } = await planned(ABCD.slice(0, 3));
   const [olgas, bens] = await Promise.all(
     [owner, ben].map((person) => app.open(t, person, path, { size: 'laptop' })),
   );
-  // Ben's reorder is made first and arrives last.
-  const held = new Promise((hold) => bens.route('**/edits', hold, { times: 1 }));
-  await selectStop(bens, 'C');
-  await press(bens, 'Move up');
-  const reorder = await held;
+  await seeStops(bens, ['A', 'B', 'C']);
+  // Ben hears of X and is answered with the old draft, so he reorders on the old revision.
+  const oldDraft = await draftOf(ben, rally);
+  await bens.route('**/draft?*', (route) => route.fulfill({ json: oldDraft }), { times: 1 });
+  const misled = bens.waitForResponse('**/draft?*', { timeout: 120_000 });
 
   await press(olgas, 'Add a stop');
   await pickPlace(olgas, 'Carrasco');
   await fillIn(olgas, { Name: 'X' });
   await press(olgas, 'Add stop');
   await seeSaved(['A', 'B', 'C', 'X']);
-  await reorder.continue();
+  await misled;
+  await selectStop(bens, 'C');
+  const [refused] = await Promise.all([bens.waitForResponse('**/edits'), press(bens, 'Move up')]);
+  assert.equal(refused.status(), 409);
 
   const order = ['A', 'C', 'B', 'X'];
   await Promise.all([seeSaved(order), seeStops(olgas, order), seeStops(bens, order)]);

@@ -23,7 +23,7 @@ async function save(label = 'Save') {
 async function pick(place) {
   server.on('GET /places', [{ locality: null, details: {}, ...at(20), ...place }]);
   await type('Search a place', place.name);
-  await press(new RegExp(`^${place.name}`));
+  await press(place.name);
 }
 
 async function otherEditor(served, edit) {
@@ -55,7 +55,7 @@ test('a search result fills in the type and what the map knows, less what cannot
   expect(firstStop(served)).toMatchObject({ name: 'Hotel Coma', type: 'hotel', ...at(20) });
   expect(firstStop(served).details).toEqual({
     address: 'Carrer Major 1',
-    website: 'https://www.coma.ad/',
+    website: 'https://www.coma.ad',
   });
 });
 

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { ProgramEditorScreen } from '../../src/screens/ProgramEditorScreen.js';
 import { serveDraft } from './program.js';
 import { aRally, renderScreen } from './render.js';
+
+jest.mock('react-native-maps', () => require('./fakeMap.js'));
+
+// The test renderer gives the scroll view no native tag, which Reanimated warns of in every test.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** The program editor on `draft`. Gives `served` of `serveDraft`, and `actions` of `renderScreen`. */
 export async function renderEditor(draft, params) {
@@ -11,9 +17,16 @@ export async function renderEditor(draft, params) {
   return { served, actions };
 }
 
-const pressOn = (element) => act(async () => fireEvent.press(element));
+const pressOn = (element) => act(async () => void fireEvent.press(element));
 
-export const press = async (name) => pressOn(await screen.findByRole('button', { name }));
+/** Presses the topmost thing with this label or text. Queries by role are slow on so large a tree. */
+export async function press(name) {
+  const found = await waitFor(() => {
+    const labelled = screen.queryAllByLabelText(name);
+    return labelled.length > 0 ? labelled : screen.getAllByText(name);
+  });
+  await pressOn(found.at(-1));
+}
 
 export const selectStop = (name) =>
   pressOn(screen.getAllByTestId('stop-name').find(({ props }) => props.children === name));

@@ -37,17 +37,18 @@ export function EditorMap({ day, selectedId, question, embedded, style }) {
 
   async function addAt(point, spot = { dayId: day?.id }) {
     if (!spot.dayId) return toast('Open a day first, then add its stops.');
+    if (naming) return;
     setNaming(true);
     const place = await placeAtPin(point);
     setNaming(false);
     openSheet({ kind: 'addStop', ...spot, place });
   }
 
-  function answer(point) {
-    choosePoint(null);
-    if (question.spot) return addAt(point, question.spot);
+  async function answer(point) {
     const found = findStop(draft, question.stopId);
     if (found) movePin(rallyId, found, point);
+    if (question.spot) await addAt(point, question.spot);
+    choosePoint(null);
   }
 
   const { lines, markers } = programLayers(draft.days, theme, {
@@ -84,7 +85,9 @@ export function EditorMap({ day, selectedId, question, embedded, style }) {
       style={style}
     >
       {naming && <MapPrompt busy text="Looking up this spot…" />}
-      {question && <MapPrompt text={question.prompt} onCancel={() => choosePoint(null)} />}
+      {question && !naming && (
+        <MapPrompt text={question.prompt} onCancel={() => choosePoint(null)} />
+      )}
     </RallyMap>
   );
 }

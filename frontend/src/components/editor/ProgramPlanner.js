@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide.js';
 import { makeStyles } from '../../theme/index.js';
 import { Column } from '../layout/Column.js';
@@ -14,6 +15,7 @@ import { useOpenDay } from './useOpenDay.js';
 export function ProgramPlanner({ draft }) {
   const styles = useStyles();
   const wide = useWide();
+  const { top, bottom } = useSafeAreaInsets();
   const { rallyId } = draft;
   const [day, setDayId] = useOpenDay(draft.days);
   // A stop's or a stage's id.
@@ -46,15 +48,21 @@ export function ProgramPlanner({ draft }) {
                 dayMap={!wide && <EditorMap {...map} embedded style={styles.mapInDay} />}
               />
             </View>
-            {(wide || question) && (
-              <EditorMap
-                {...map}
-                question={question}
-                style={wide ? styles.mapBeside : StyleSheet.absoluteFill}
-              />
-            )}
+            {wide && <EditorMap {...map} question={question} style={styles.mapBeside} />}
           </Column>
         </GestureHandlerRootView>
+        {!wide && question && (
+          <Modal
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={question.prompt}
+            onRequestClose={() => choosePoint(null)}
+          >
+            <View style={[styles.wholeScreen, { paddingTop: top, paddingBottom: bottom }]}>
+              <EditorMap {...map} question={question} />
+            </View>
+          </Modal>
+        )}
         {sheet && <EditorSheet {...sheet} onClose={() => openSheet(null)} />}
       </DraftContext>
     </ControlsContext>
@@ -63,6 +71,7 @@ export function ProgramPlanner({ draft }) {
 
 const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   fill: { flex: 1 },
+  wholeScreen: { flex: 1, backgroundColor: colors.header },
   panes: { flex: 1, flexDirection: 'row', paddingHorizontal: 0 },
   listBeside: { width: 540 },
   mapBeside: {

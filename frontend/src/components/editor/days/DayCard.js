@@ -31,7 +31,6 @@ export function DayCard({ day, stay, open, children }) {
   return (
     <Card ref={ref} role="group" aria-label={`Day ${number}`} style={styles.card}>
       <Touchable
-        label={[`Day ${number}`, date, day.title].filter(Boolean).join(', ')}
         aria-expanded={open}
         onPress={() => openDay(open ? null : day.id)}
         style={styles.heading}

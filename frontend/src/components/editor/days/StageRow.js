@@ -40,7 +40,7 @@ export function StageRow({ dayId, color, stage, flags, names: [from, to], select
       </Touchable>
       <View style={styles.stage}>
         <Touchable
-          label={`Shape the route from ${from} to ${to}: ${figures}`}
+          label={`${figures} Shape the route from ${from} to ${to}`}
           onPress={() => navigation.navigate('RouteEditor', { rallyId, stageId: stage.id })}
           style={[styles.link, selected && styles.selected]}
         >

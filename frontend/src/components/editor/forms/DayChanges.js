@@ -36,9 +36,9 @@ export function DayChanges({ day, disabled, onDone }) {
         destructive: true,
       }));
     if (!agreed) return;
+    openDay((after ?? before).id);
     // With `seen`, a stop that someone adds while the question is open is not deleted unasked.
     await editDraft(rallyId, { type: 'removeDay', dayId: day.id, dropDays: true }, { seen: draft });
-    openDay((after ?? before).id);
   }
 
   const row = (change) => ({
