@@ -227,18 +227,29 @@ for (const [when, finish] of Object.entries(FINISHES)) {
     await share(owner, rally);
     assert.equal((await report(owner, rally)).status, 200);
 
+    const socket = await owner.connect();
     await finish(owner, rally);
     assert.deepEqual(await positions(owner, rally), []);
     assert.deepEqual(await owner.ok.get('/me/sharing'), []);
     assertRefused(await report(owner, rally), 409, 'sharing_over');
     assertRefused(await share(owner, rally), 409, 'sharing_over');
-    await tidyUp(server.ctx);
     assert.deepEqual(await stored(rally), []);
+    assert.equal((await socket.next('rally')).rallyId, rally.id);
 
     await owner.ok.patch(`/rallies/${rally.id}`, { finished: false });
     assertRefused(await report(owner, rally), 409, 'not_sharing');
   });
 }
+
+test('a share that sends nothing more is erased too when the last day is over', async () => {
+  const owner = await server.signUp('Olga');
+  const rally = await publishedRally(owner, { startDate: '2099-04-01', endDate: '2099-04-01' });
+  await share(owner, rally);
+  assert.equal((await stored(rally)).length, 1);
+  server.setClock('2099-04-03T00:00:00Z');
+  await tidyUp(server.ctx);
+  assert.deepEqual(await stored(rally), []);
+});
 
 test('no position is logged', () => {
   assert.ok(server.logLines.length > 0);

@@ -26,7 +26,7 @@ export function FeedScreen({ rally }) {
             <EmptyState
               icon="images"
               title="No posts yet"
-              message="Share a view, a good café or a word on the road ahead. Every member of the rally sees it."
+              message="Share a view, a good café or a word on the road ahead. Only members see it."
             >
               <Button {...newPost} />
             </EmptyState>

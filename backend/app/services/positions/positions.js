@@ -1,7 +1,7 @@
 import { SEND_EVERY_MS, SEND_JITTER_MS, freshness } from '#domain/positions.js';
 import { Refusal } from '#domain/refusal.js';
 import { requireRight } from '../access.js';
-import { hasFinished } from './sharing.js';
+import { endSharesOfFinishedRallies, hasFinished } from './sharing.js';
 
 const sharesOf = (db, rallyId) =>
   db
@@ -44,8 +44,7 @@ function checkAgainstLast(fix, last, now) {
   if (fix.fixedAt < last.fixedAt) throw new Refusal('position_outdated');
 }
 
-/** Replaces the caller's position in one rally, and passes it on to that rally's members. */
-export function reportPosition(ctx, userId, rallyId, { lat, lon, heading = null, fixedAt }) {
+function storePosition(ctx, userId, rallyId, { lat, lon, heading = null, fixedAt }) {
   const now = ctx.now();
   const fix = {
     lat,
@@ -77,5 +76,13 @@ export function reportPosition(ctx, userId, rallyId, { lat, lon, heading = null,
     const position = toPosition({ ...last, ...fix }, now);
     emit({ rallyId, right: 'sharePosition' }, { type: 'location', ...position });
     return position;
+  });
+}
+
+/** Replaces the caller's position in one rally, and passes it on to that rally's members. */
+export function reportPosition(ctx, userId, rallyId, fix) {
+  return storePosition(ctx, userId, rallyId, fix).catch(async (error) => {
+    if (error.code === 'sharing_over') await endSharesOfFinishedRallies(ctx);
+    throw error;
   });
 }

@@ -61,15 +61,26 @@ export async function listOwnShares({ db, now }, userId, sessionKey) {
   }));
 }
 
+/** A rally that finishes by date does so unannounced, so whoever notices tells its members. */
+export function endSharesOfFinishedRallies(ctx) {
+  return ctx.write(async (trx, emit) => {
+    const ended = await trx
+      .deleteFrom('locationShares')
+      .where('rallyId', 'in', finishedRallies(trx, ctx.now()))
+      .returning('rallyId')
+      .execute();
+    for (const rallyId of new Set(ended.map((share) => share.rallyId))) {
+      emit({ rallyId, right: 'sharePosition' }, { type: 'rally', rallyId });
+    }
+  });
+}
+
 /** Nobody is shown these any more, so they are not kept either. */
-export async function eraseLapsedPositions({ db, now }) {
-  await db
-    .deleteFrom('locationShares')
-    .where('rallyId', 'in', finishedRallies(db, now()))
-    .execute();
-  await db
+export async function eraseLapsedPositions(ctx) {
+  await endSharesOfFinishedRallies(ctx);
+  await ctx.db
     .updateTable('locationShares')
     .set({ lat: null, lon: null, heading: null, fixedAt: null, receivedAt: null })
-    .where('fixedAt', '<', new Date(now() - GONE_AFTER_MS).toISOString())
+    .where('fixedAt', '<', new Date(ctx.now() - GONE_AFTER_MS).toISOString())
     .execute();
 }

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTheme } from '../../theme/index.js';
 import { Row } from '../layout/Row.js';
-import { Section } from '../layout/Section.js';
+import { Stack } from '../layout/Stack.js';
 import { Chip } from '../ui/Chip.js';
 import { RoundButton } from '../ui/RoundButton.js';
 import { Text } from '../ui/Text.js';
@@ -30,7 +30,8 @@ export function StopField({ days, value, onChange }) {
   };
 
   return (
-    <Section title="At a stop (optional)">
+    <Stack gap="sm">
+      <Text variant="label">At a stop (optional)</Text>
       {days.length > 1 && (
         <Row spread>
           {step(-1, 'chevron-left', 'Earlier day')}
@@ -52,6 +53,6 @@ export function StopField({ days, value, onChange }) {
           />
         ))}
       </Row>
-    </Section>
+    </Stack>
   );
 }
