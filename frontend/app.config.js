@@ -1,15 +1,9 @@
 const { version } = require('./package.json');
 
-const {
-  APP_ID = 'org.rallyroadbook.app',
-  APP_SCHEME = 'rallyroadbook',
-  EXPO_PUBLIC_SERVER_URL = 'http://localhost:8000',
-  EXPO_PUBLIC_SENTRY_DSN,
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-} = process.env;
+const APP_ID = process.env.APP_ID || 'org.rallyroadbook.app';
+const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:8000';
 
-if (!/^https?:\/\/[^/]+\/?$/.test(EXPO_PUBLIC_SERVER_URL)) {
+if (!/^https?:\/\/[^/]+\/?$/.test(SERVER_URL)) {
   throw new Error('EXPO_PUBLIC_SERVER_URL must look like https://rally.example.org, with no path.');
 }
 
@@ -20,7 +14,7 @@ module.exports = {
   name: 'Rally Roadbook',
   slug: 'rally-roadbook',
   version,
-  scheme: APP_SCHEME,
+  scheme: process.env.APP_SCHEME || 'rallyroadbook',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
@@ -34,8 +28,8 @@ module.exports = {
   },
   web: { output: 'single', themeColor: BLUE },
   extra: {
-    serverUrl: new URL(EXPO_PUBLIC_SERVER_URL).origin,
-    sentryDsn: EXPO_PUBLIC_SENTRY_DSN,
+    serverUrl: new URL(SERVER_URL).origin,
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
   },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -70,8 +64,8 @@ module.exports = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
-        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
       },
     ],
     // This plugin uploads source maps, and fails a build that has no Sentry account.

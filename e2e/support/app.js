@@ -4,20 +4,10 @@ import { join } from 'node:path';
 import { after } from 'node:test';
 import { startTestServer } from '../../backend/tests/support/server.js';
 import { launchChromium } from './chromium.js';
+import { newDevice } from './device.js';
 import { watchForProblems } from './problems.js';
 
 export const BUILT_APP = process.env.WEB_DIR ?? join(import.meta.dirname, '../../frontend/dist');
-
-const SIZES = { phone: { width: 390, height: 844 }, laptop: { width: 1440, height: 900 } };
-
-// What signing in leaves in the browser.
-async function storageOf(person, origin) {
-  const localStorage = [
-    { name: 'session-token', value: person.token },
-    { name: `cache/${person.id}/user`, value: JSON.stringify(await person.ok.get('/me')) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
 
 /** The real server with the built web app, and Chromium. See `appForFile`. */
 export async function startApp({ env } = {}) {
@@ -27,18 +17,7 @@ export async function startApp({ env } = {}) {
     launchChromium(),
   ]);
 
-  /** A browser profile of its own, signed in as `person` unless that is null. */
-  async function device(person, { size = 'phone', ...options } = {}) {
-    const context = await browser.newContext({
-      baseURL: server.url,
-      viewport: SIZES[size],
-      locale: 'en-IE',
-      storageState: person ? await storageOf(person, new URL(server.url).origin) : undefined,
-      ...options,
-    });
-    context.setDefaultTimeout(30_000);
-    return context;
-  }
+  const device = (person, options) => newDevice(browser, server, person, options);
 
   async function open(t, person, path = '/', { expectedErrors = [], ...options } = {}) {
     const context = await device(person, options);

@@ -107,6 +107,7 @@ describe('a photo', () => {
     await press('Add photo');
     await press('Save');
     expect(screen.getByText('A photo can be at most 10 MB.')).toBeOnTheScreen();
+    expect(screen.queryByText('Your profile is saved.')).toBeNull();
 
     await press('Remove');
     await press('Save');

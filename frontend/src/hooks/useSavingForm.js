@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
  */
 export function useSavingForm({ schema, defaultValues, save, fieldOf = {} }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
   const submit = form.handleSubmit(async (values) => {
     try {
@@ -22,6 +22,7 @@ export function useSavingForm({ schema, defaultValues, save, fieldOf = {} }) {
     // Enter in a field submits too, and is not held back by the busy button.
     submit: () => (isSubmitting ? undefined : submit()),
     saving: isSubmitting,
+    saved: isSubmitSuccessful,
     dirty: isDirty,
     failure: errors.root?.message,
   };

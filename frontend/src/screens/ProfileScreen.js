@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ProfileFields, useProfileForm } from '../components/account/ProfileFields.js';
 import { Page } from '../components/layout/Page.js';
 import { SubmitButton } from '../components/ui/SubmitButton.js';
@@ -6,12 +7,15 @@ import { useUser } from '../stores/sessionStore.js';
 import { toast } from '../stores/toastStore.js';
 
 export function ProfileScreen({ navigation }) {
-  const form = useProfileForm(() => {
-    allowLeaving();
+  const form = useProfileForm();
+  useLeaveGuard(form.dirty && !form.saved);
+
+  useEffect(() => {
+    if (!form.saved) return;
     navigation.goBack();
     toast('Your profile is saved.', { tone: 'success' });
-  });
-  const allowLeaving = useLeaveGuard(form.dirty);
+  }, [form.saved, navigation]);
+
   return (
     <Page
       title="Profile"

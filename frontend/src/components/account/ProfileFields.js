@@ -8,7 +8,7 @@ import { chosenPhoto, PhotoField, photoValue, savePhoto } from '../ui/PhotoField
 
 const schema = profileSchema.omit({ photoUrl: true }).extend({ photo: chosenPhoto });
 
-export function useProfileForm(onSaved) {
+export function useProfileForm() {
   const { displayName, phone, photoUrl } = useUser();
   return useSavingForm({
     schema,
@@ -19,7 +19,6 @@ export function useProfileForm(onSaved) {
     },
     async save({ photo, ...fields }) {
       await saveProfile({ ...fields, photoUrl: await savePhoto(photo) });
-      onSaved?.();
     },
   });
 }

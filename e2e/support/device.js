@@ -1,0 +1,23 @@
+const SIZES = { phone: { width: 390, height: 844 }, laptop: { width: 1440, height: 900 } };
+
+// What signing in leaves in the browser.
+async function storageOf(person, origin) {
+  const localStorage = [
+    { name: 'session-token', value: person.token },
+    { name: `cache/${person.id}/user`, value: JSON.stringify(await person.ok.get('/me')) },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/** A browser profile of its own, signed in to `server` as `person` unless that is null. */
+export async function newDevice(browser, server, person, { size = 'phone', ...options } = {}) {
+  const context = await browser.newContext({
+    baseURL: server.url,
+    viewport: SIZES[size],
+    locale: 'en-IE',
+    storageState: person ? await storageOf(person, new URL(server.url).origin) : undefined,
+    ...options,
+  });
+  context.setDefaultTimeout(60_000);
+  return context;
+}
