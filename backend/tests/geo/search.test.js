@@ -65,7 +65,7 @@ test('other-language names and the kind of place find it', async () => {
 
 test('any one typo is forgiven, in any script', async () => {
   await assertFinds('Westheim', ...slipsOf('westheim', 'aeks'));
-  await assertFinds('Mirror Lake', 'miror lake', 'mirror lkae', 'mirorr l');
+  await assertFinds('Mirror Lake', 'miror lake', 'mirror lkae', 'mirorr l', 'mirrorxlake');
   await assertFinds('Приморск', 'примрск');
   assert.deepEqual(await geo.searchPlaces('wostheam'), []);
 });

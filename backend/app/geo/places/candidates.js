@@ -75,9 +75,9 @@ export function openCandidates(db) {
       return known(starts, ending).map((term) => term.slice(1));
     },
 
-    /** `typed` is `[{word, longForms, corrections}]`. */
-    find(typed, near) {
-      const whole = quoted(wholeNameTerm(typed.map(({ word }) => word).join('')));
+    /** `typed` is `[{word, longForms, corrections}]`. A whole name matches by itself. */
+    find(typed, wholeNames, near) {
+      const whole = anyOf(wholeNames.map(wholeNameTerm).map(quoted));
       // One letter begins too much to narrow anything down. Ranking still checks it.
       const telling = typed.filter(({ word }) => word.length > 1);
       const expressions = telling.length > 0 ? [whole, wordsExpression(telling)] : [whole];

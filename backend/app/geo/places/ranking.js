@@ -1,6 +1,6 @@
 import { metresBetween } from '../boxes.js';
 import { kindWords } from './terms.js';
-import { withoutSpaces, wordsOf } from './words.js';
+import { withOneLetterLess, withoutSpaces, wordsOf } from './words.js';
 
 // A place's score adds its fit, its importance (2 to about 45) and its nearness.
 const FIT = { wholeName: 100, startOfName: 80, words: 60, coverage: 15, locality: -10, typo: -25 };
@@ -24,6 +24,9 @@ function fitOfSpelling(spelling, typed, place) {
   const name = withoutSpaces(spelling);
   if (name === query) return FIT.wholeName;
   if (name.startsWith(query)) return FIT.startOfName;
+  if (name.length === query.length - 1 && withOneLetterLess(query).includes(name)) {
+    return FIT.wholeName + FIT.typo;
+  }
 
   const nameWords = spelling.split(' ');
   const ownWords = [...nameWords, ...kindWords(place.kind)];

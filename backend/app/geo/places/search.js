@@ -2,13 +2,13 @@ import { boxAround, metresBetween } from '../boxes.js';
 import { openCandidates } from './candidates.js';
 import { KINDS } from './kinds.js';
 import { rank } from './ranking.js';
-import { wordsOf } from './words.js';
+import { withOneLetterLess, wordsOf } from './words.js';
 
 const MOST_RESULTS = 10;
 const MOST_WORDS = 8;
 const MOST_PARTS = 4;
 const SHORTEST_CORRECTED_QUERY = 4;
-const LONGEST_CORRECTED_WORD = 30;
+const LONGEST_CORRECTED_QUERY = 60;
 /** A pin this close to a named place is on that place. */
 const ON_PLACE_M = 50;
 const LOCALITY_RADII_M = [300, 2000, 15_000];
@@ -35,6 +35,18 @@ function readingsOf(query) {
   return [...new Set(texts)].filter(Boolean).map((text) => text.split(' '));
 }
 
+/** Several words that spell out a place's whole name are taken to be meant. */
+function mayHoldTypo(words, found) {
+  const text = words.join(' ');
+  const isWholeName = found.some(({ spellings }) => spellings.split('|').includes(text));
+  return (
+    found.length < MOST_RESULTS &&
+    text.length >= SHORTEST_CORRECTED_QUERY &&
+    text.length <= LONGEST_CORRECTED_QUERY &&
+    !(isWholeName && words.length > 1)
+  );
+}
+
 const asResult = ({ name, lat, lon, kind, locality, details }) => ({
   name,
   lat,
@@ -52,22 +64,20 @@ export function openPlaceSearch(db) {
   );
 
   function searchWords(words, near) {
-    const attempt = (typed) => rank(candidates.find(typed, near), typed, near, MOST_RESULTS);
-    const longForms = (word) => ABBREVIATIONS.get(word) ?? [];
-    const asTyped = attempt(
-      words.map((word) => ({ word, longForms: longForms(word), corrections: [] })),
-    );
-    if (asTyped.length === MOST_RESULTS || words.join('').length < SHORTEST_CORRECTED_QUERY) {
-      return asTyped;
-    }
-    const correctionsOf = (word) =>
-      isNumber(word) || word.length > LONGEST_CORRECTED_WORD ? [] : candidates.correctionsOf(word);
-    const typed = words.map((word) => ({
-      word,
-      longForms: longForms(word),
-      corrections: correctionsOf(word),
-    }));
-    return rank([...asTyped, ...candidates.find(typed, near)], typed, near, MOST_RESULTS);
+    const typedWith = (correctionsOf) =>
+      words.map((word) => ({
+        word,
+        longForms: ABBREVIATIONS.get(word) ?? [],
+        corrections: correctionsOf(word),
+      }));
+    const query = words.join('');
+    const exact = typedWith(() => []);
+    const found = rank(candidates.find(exact, [query], near), exact, near, MOST_RESULTS);
+    if (!mayHoldTypo(words, found)) return found;
+
+    const corrected = typedWith((word) => (isNumber(word) ? [] : candidates.correctionsOf(word)));
+    const more = candidates.find(corrected, withOneLetterLess(query), near);
+    return rank([...found, ...more], corrected, near, MOST_RESULTS);
   }
 
   const nearest = (point, metres) =>

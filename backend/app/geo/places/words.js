@@ -38,3 +38,7 @@ export function slipsOf(word, alphabet) {
   slips.delete(word);
   return [...slips];
 }
+
+/** A letter typed in place of a space joins two words. Less that letter, they are the whole name. */
+export const withOneLetterLess = (text) =>
+  Array.from(text, (_, at) => text.slice(0, at) + text.slice(at + 1));
