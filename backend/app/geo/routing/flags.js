@@ -42,23 +42,25 @@ function nearestSegment(line, lat, lon, { kx, ky }) {
 
 /** Directions are compared, not positions, because a waypoint adds a position to only one pass. */
 function lieTheSameWay(origin, a, b) {
-  const angleTo = ([lat, lon]) => Math.atan2(lat - origin[0], lon - origin[1]);
-  return Math.cos(angleTo(a) - angleTo(b)) > 0.995;
+  const [ay, ax] = [a[0] - origin[0], a[1] - origin[1]];
+  const [by, bx] = [b[0] - origin[0], b[1] - origin[1]];
+  return ay * by + ax * bx > 0.995 * Math.sqrt((ay * ay + ax * ax) * (by * by + bx * bx));
 }
 
 /** One number for a position of six decimals, which is quicker to look up than text. */
-const keyOf = ([lat, lon]) => (Math.round(lat * 1e6) % 1e7) * 4e8 + Math.round(lon * 1e6);
+const keyOf = (position) =>
+  (Math.round(position[0] * 1e6) % 1e7) * 4e8 + Math.round(position[1] * 1e6);
 
 /** The stretches that begin by driving a segment and end by driving it back, outermost first. */
 function outAndBackStretches(line) {
-  const ruler = new CheapRuler(line[0][0], 'meters');
+  const { kx, ky } = new CheapRuler(line[0][0], 'meters');
   const lastVisit = new Map();
   const drivenM = [0];
   const retracedM = [0];
   const stretches = [];
   for (let back = 0; back < line.length - 1; back++) {
     const [from, to] = [line[back], line[back + 1]];
-    const lengthM = ruler.distance([from[1], from[0]], [to[1], to[0]]);
+    const lengthM = Math.sqrt(((to[0] - from[0]) * ky) ** 2 + ((to[1] - from[1]) * kx) ** 2);
     const out = lastVisit.get(keyOf(to));
     const isRetraced = out !== undefined && lieTheSameWay(to, line[out + 1], from);
     lastVisit.set(keyOf(from), back);
