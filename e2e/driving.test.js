@@ -8,20 +8,45 @@ import { rallyWith } from '../backend/tests/support/members.js';
 import { generateAndPublish, planDay, sendEdit } from '../backend/tests/support/program.js';
 import { appForFile } from './support/app.js';
 import { centerOfMarker, hoverLine, marker, pixelsBetween, settledMap } from './support/map.js';
-import { assertAccessible, button, dialog, openTab, press, screenshot, see } from './support/page.js';
+import {
+  assertAccessible,
+  button,
+  dialog,
+  openTab,
+  press,
+  screenshot,
+  see,
+} from './support/page.js';
 
 const app = await appForFile();
 const { port, palace, rodo, buceo, carrasco, cerro, prado } = PLACES;
 const CAFE = 'Café & Bar <Süd>';
 
-const { rally, owner, ben } = await rallyWith(app.server, { ben: 'participant' }, { name: 'Rambla Classic' });
+const { rally, owner, ben } = await rallyWith(
+  app.server,
+  { ben: 'participant' },
+  { name: 'Rambla Classic' },
+);
 const planned = await planDay(owner, rally, [
   { ...port, type: 'start', plannedTime: '09:00' },
   { ...buceo, type: 'meal', name: CAFE, note: 'Table for 12' },
   { ...carrasco, type: 'hotel' },
 ]);
-await planDay(owner, rally, [{ ...prado, type: 'start' }, { ...cerro, type: 'finish' }], 1);
-await sendEdit(owner, rally, { type: 'shapeStage', dayId: planned.id, stageId: planned.stages[0].id, waypoints: [palace, rodo] });
+await planDay(
+  owner,
+  rally,
+  [
+    { ...prado, type: 'start' },
+    { ...cerro, type: 'finish' },
+  ],
+  1,
+);
+await sendEdit(owner, rally, {
+  type: 'shapeStage',
+  dayId: planned.id,
+  stageId: planned.stages[0].id,
+  waypoints: [palace, rodo],
+});
 const [day] = (await generateAndPublish(owner, rally)).days;
 const [stage] = day.stages;
 const stagePath = `/rallies/${rally.id}/stages/${stage.id}`;
@@ -32,7 +57,8 @@ test('Acceptance check 7: Preview drives the marker from the start to the end of
   await page.reload();
   const pixelOf = await settledMap(page, day.stops);
   const pointAt = walkAlong(decodeLine(stage.geometry));
-  const progress = async () => Number(await page.getByRole('progressbar').getAttribute('aria-valuenow')) / 100;
+  const progress = async () =>
+    Number(await page.getByRole('progressbar').getAttribute('aria-valuenow')) / 100;
   const assertCarAt = async (share) =>
     assert.ok(pixelsBetween(await centerOfMarker(page, 'car'), pixelOf(pointAt(share))) < 8);
 
@@ -77,21 +103,28 @@ test('gpsbabel reads a downloaded day: its names survive, and its track is as lo
   const page = await app.open(t, ben, stagePath);
   await press(page, 'Export GPX');
   await page.getByRole('radio', { name: 'Day 1' }).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download GPX file')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download GPX file'),
+  ]);
   assert.equal(download.suggestedFilename(), 'Rambla-Classic-day-1-track.gpx');
 
   const args = ['-i', 'gpx', '-f', await download.path(), '-o', 'geojson', '-F', '-'];
   const { features } = JSON.parse(execFileSync('gpsbabel', args));
   assert.equal(features[1].properties.name, CAFE);
   const track = features.at(-1).geometry.coordinates.map(([lon, lat]) => ({ lat, lon }));
-  const lengthM = track.slice(1).reduce((sum, point, at) => sum + distanceBetween(track[at], point), 0);
+  const lengthM = track
+    .slice(1)
+    .reduce((sum, point, at) => sum + distanceBetween(track[at], point), 0);
   assert.ok(Math.abs(lengthM / day.distanceM - 1) < 0.01);
 });
 
 test('the Map tab shows every stop over our own tiles, and a line leads to its stage', async (t) => {
   const page = await app.open(t, ben, `/rallies/${rally.id}/more`, { colorScheme: 'dark' });
   await see(page, 'The whole rally, for a navigation device');
-  const tile = page.context().waitForEvent('response', (r) => r.url().includes('/api/v1/tiles/') && r.status() === 200);
+  const tile = page
+    .context()
+    .waitForEvent('response', (r) => r.url().includes('/api/v1/tiles/') && r.status() === 200);
   await openTab(page, 'Map');
   await tile;
   await see(page, '© OpenStreetMap contributors');

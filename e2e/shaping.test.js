@@ -4,24 +4,42 @@ import { walkAlong } from '#domain/driving/preview.js';
 import { decodeLine, distanceBetween } from '#domain/geometry.js';
 import { OPEN_WATER, PLACES } from '../backend/tests/support/demoRegion.js';
 import { rallyWith } from '../backend/tests/support/members.js';
-import { draftOf, generateAndPublish, planDay, sendEdit } from '../backend/tests/support/program.js';
+import {
+  draftOf,
+  generateAndPublish,
+  planDay,
+  sendEdit,
+} from '../backend/tests/support/program.js';
 import { appForFile } from './support/app.js';
 import { eventually } from './support/editor.js';
 import { centerOfMarker, dragMouse, hoverLine, marker, settledMap } from './support/map.js';
-import { assertAccessible, button, dialog, field, press, screenshot, see, seeNo } from './support/page.js';
+import {
+  assertAccessible,
+  button,
+  dialog,
+  field,
+  press,
+  screenshot,
+  see,
+  seeNo,
+} from './support/page.js';
 
 const app = await appForFile();
 const { port, buceo, palace, stadium, rodo } = PLACES;
 
 async function publishedStage() {
   const { rally, owner, ben } = await rallyWith(app.server, { ben: 'admin' });
-  await planDay(owner, rally, [{ ...port, type: 'start' }, { ...buceo, type: 'finish' }]);
+  await planDay(owner, rally, [
+    { ...port, type: 'start' },
+    { ...buceo, type: 'finish' },
+  ]);
   const [day] = (await generateAndPublish(owner, rally)).days;
   const [stage] = day.stages;
   const saved = async () => (await draftOf(owner, rally)).days[0].stages[0];
   const nearest = (point) =>
     Object.keys(PLACES).find((key) => distanceBetween(PLACES[key], point) < 100);
-  const expectWaypoints = (keys) => eventually(async () => (await saved()).waypoints.map(nearest), keys);
+  const expectWaypoints = (keys) =>
+    eventually(async () => (await saved()).waypoints.map(nearest), keys);
   const path = `/rallies/${rally.id}/program/stages/${stage.id}`;
   return { rally, owner, ben, day, stage, path, saved, expectWaypoints };
 }
@@ -96,14 +114,22 @@ test('a double click zooms and adds nothing; a held button and a search each add
   await expectWaypoints(['palace']);
 
   await field(page, 'Add a place to pass').fill('estadio centenario');
-  await page.getByRole('button', { name: /^Estadio Centenario/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Estadio Centenario/ })
+    .first()
+    .click();
   await see(page, '2 of 25');
   await eventually(async () => (await saved()).waypoints[1]?.name, 'Estadio Centenario');
 });
 
 test('with no route the last line stays, and the waypoint to blame is marked', async (t) => {
   const { rally, owner, day, stage, path, saved } = await publishedStage();
-  await sendEdit(owner, rally, { type: 'shapeStage', dayId: day.id, stageId: stage.id, waypoints: [OPEN_WATER] });
+  await sendEdit(owner, rally, {
+    type: 'shapeStage',
+    dayId: day.id,
+    stageId: stage.id,
+    waypoints: [OPEN_WATER],
+  });
   const page = await app.open(t, owner, path);
   await press(page, 'Update route');
   await see(page, 'No drivable route between these points');

@@ -16,7 +16,7 @@ export const pixelsBetween = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 export async function settledMap(page, [first, second]) {
   const read = () => Promise.all([first, second].map(({ id }) => centerOfMarker(page, id)));
   let [a, b] = await read();
-  for (let still = false; !still; ) {
+  for (let still = false; !still;) {
     await pause(300);
     const [nextA, nextB] = await read();
     still = pixelsBetween(a, nextA) + pixelsBetween(b, nextB) === 0 && pixelsBetween(a, b) > 50;
@@ -24,7 +24,10 @@ export async function settledMap(page, [first, second]) {
   }
   const perLon = (b.x - a.x) / (second.lon - first.lon);
   const perLat = -perLon / Math.cos((first.lat * Math.PI) / 180);
-  return ({ lat, lon }) => ({ x: a.x + (lon - first.lon) * perLon, y: a.y + (lat - first.lat) * perLat });
+  return ({ lat, lon }) => ({
+    x: a.x + (lon - first.lon) * perLon,
+    y: a.y + (lat - first.lat) * perLat,
+  });
 }
 
 /** Moves the mouse onto a line, and waits for the cursor that shows it is drawn and can be used. */

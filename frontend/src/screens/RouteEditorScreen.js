@@ -44,6 +44,7 @@ function RouteEditor({ draft, day, stage, openDetail }) {
   const shaping = useShaping(rallyId, day, stage);
   const points = stagePoints(day, stage);
   const trouble = troubleOf(stage, points, useRouteFailure(rallyId, stage.id), useUnits());
+  const previous = !stage.stale && stage.computedAt > (draft.publishedAt ?? '') && stage.previous;
 
   // The selection is a position, so it follows its waypoint through a reorder.
   const [chosen, setChosen] = useState(null);
@@ -58,9 +59,11 @@ function RouteEditor({ draft, day, stage, openDetail }) {
 
   const shared = { trouble, selected, onSelect: toggle };
   return (
-    <MapAndPanel map={<ShapingMap {...{ day, stage, shaping }} {...shared} focus={chosen} />}>
+    <MapAndPanel
+      map={<ShapingMap {...{ day, stage, points, previous, shaping }} {...shared} focus={chosen} />}
+    >
       <RouteSummary
-        {...{ rallyId, day, stage, points, trouble }}
+        {...{ rallyId, day, stage, points, previous, trouble }}
         onShow={(at) => choose(points[at])}
       />
       <WaypointSection

@@ -7,7 +7,6 @@ import { RoundButton } from '../ui/RoundButton.js';
 import { captionedIds } from './captions.js';
 import { MapSurface } from './MapSurface';
 import { useCamera } from './useCamera.js';
-import { centerOf } from './viewport.js';
 
 const NONE = [];
 
@@ -35,7 +34,6 @@ export function RallyMap({
   label = 'Map',
   onPress,
   onLongPress,
-  onCenterChange,
   style,
   children,
 }) {
@@ -63,11 +61,6 @@ export function RallyMap({
     setSize(layout.width > 0 && layout.height > 0 ? layout : null);
   }
 
-  function moved(shown) {
-    setBounds(shown);
-    onCenterChange?.(centerOf(shown));
-  }
-
   return (
     <View style={[styles.frame, style]} onLayout={measure} testID="map">
       <MapSurface
@@ -80,7 +73,7 @@ export function RallyMap({
         region={region}
         size={size}
         onReady={setCamera}
-        onMoved={moved}
+        onMoved={setBounds}
         onPress={onPress}
         onLongPress={onLongPress}
       />

@@ -1,40 +1,51 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { boundsOf, toScreen } from './viewport.js';
 
-// Room for a marker and its caption between what is fitted and the edge of the map.
-const MARGIN = { top: 32, right: 64, bottom: 56, left: 52 };
+// Room for a marker, its caption and the map's buttons between what is fitted and the edge.
+const LEAST_MARGIN = { top: 36, right: 80, bottom: 64, left: 68 };
+const MARGIN_SHARE = 0.14;
 
-const CLOSE_ZOOM = 13;
+const CLOSE_ZOOM = 14;
+
+/** A large map shows more of the surroundings. A low one, as on a phone held sideways, less. */
+function marginOf(width, height) {
+  const side = (least, room) =>
+    Math.round(Math.min(Math.max(least, room * MARGIN_SHARE), room / 4));
+  return {
+    top: side(LEAST_MARGIN.top, height),
+    right: side(LEAST_MARGIN.right, width),
+    bottom: side(LEAST_MARGIN.bottom, height),
+    left: side(LEAST_MARGIN.left, width),
+  };
+}
 
 /**
  * Moves the camera when `fitKey` or `focus` changes and at no other time, so that the map holds
  * still under an edit. Returns the function that fits it on request.
  */
 export function useCamera({ camera, size, bounds, inset, home, fitKey, fitPoints, focus }) {
-  const fittedKey = useRef(null);
+  const lastFit = useRef(null);
   const laidOut = size !== null;
 
   function fit(animated) {
     const target = boundsOf(fitPoints()) ?? home;
     if (!target) return;
-    // A low map, as on a phone held sideways, has less room than the margins ask for.
-    const most = Math.round(Math.max(0, size.height - inset.top - inset.bottom) / 4);
-    const [top, bottom] = [MARGIN.top, MARGIN.bottom].map((side) => Math.min(side, most));
-    camera.fit(target, { margin: { ...MARGIN, top, bottom }, inset, animated });
-    fittedKey.current = { fitKey };
+    const margin = marginOf(size.width, Math.max(0, size.height - inset.top - inset.bottom));
+    lastFit.current = { fitKey, boundsBefore: bounds };
+    camera.fit(target, { margin, inset, animated });
   }
 
   const fitIfNew = useEffectEvent(() => {
-    if (!fittedKey.current) fit(false);
-    else if (fittedKey.current.fitKey !== fitKey) fit(true);
+    if (!lastFit.current) fit(false);
+    else if (lastFit.current.fitKey !== fitKey) fit(true);
   });
 
   const reveal = useEffectEvent(() => {
     if (focus.close) return camera.centerOn(focus, CLOSE_ZOOM);
-    const at = bounds && toScreen(focus, bounds, size);
-    const inView =
-      !at ||
-      (at.x > 0 && at.x < size.width && at.y > inset.top && at.y < size.height - inset.bottom);
+    // A fit that is still on its way will show the point, and must not be cut short.
+    if (!bounds || lastFit.current?.boundsBefore === bounds) return;
+    const { x, y } = toScreen(focus, bounds, size);
+    const inView = x > 0 && x < size.width && y > inset.top && y < size.height - inset.bottom;
     if (!inView) camera.centerOn(focus);
   });
 

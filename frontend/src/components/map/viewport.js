@@ -13,7 +13,7 @@ export function boundsOf(points) {
     east = Math.max(east, lon);
     north = Math.max(north, lat);
   }
-  const { lat, lon } = centerOf([west, south, east, north]);
+  const [lat, lon] = [(south + north) / 2, (west + east) / 2];
   return [
     Math.min(west, lon - LEAST_HALF_SPAN),
     Math.min(south, lat - LEAST_HALF_SPAN),
@@ -21,11 +21,6 @@ export function boundsOf(points) {
     Math.max(north, lat + LEAST_HALF_SPAN),
   ];
 }
-
-export const centerOf = ([west, south, east, north]) => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
 
 const mercator = (lat) => Math.asinh(Math.tan((lat * Math.PI) / 180));
 

@@ -3,16 +3,22 @@ import { Remark } from '../program/Remark.js';
 import { StageStatus } from '../program/StageStatus.js';
 import { UpdateRoutesButton } from '../program/UpdateRoutesButton.js';
 import { Card } from '../ui/Card.js';
+import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { isWaypointAt } from './trouble.js';
 
 /** How the stage stands, and what to do about it. `onShow` gets the index of a troubled point. */
-export function RouteSummary({ rallyId, day, stage, points, trouble, onShow }) {
+export function RouteSummary({ rallyId, day, stage, points, previous, trouble, onShow }) {
   const nameOf = (at) => (isWaypointAt(points, at) ? `Waypoint ${at}` : points[at].name);
   return (
     <Card>
       {!stage.stale && <StageFigures day={day} stage={stage} />}
       <StageStatus rallyId={rallyId} stage={stage} />
+      {previous && (
+        <Text variant="small" color="textSoft">
+          Compared with the route before, which is grey on the map.
+        </Text>
+      )}
       <UpdateRoutesButton rallyId={rallyId} stageId={stage.id} />
       {trouble
         .filter(({ advice }) => advice)

@@ -1,6 +1,6 @@
-import { stagePoints } from '@rally-roadbook/domain/program/stageRoutes.js';
 import { useMemo } from 'react';
 import { makeStyles, useTheme } from '../../theme/index.js';
+import { Row } from '../layout/Row.js';
 import {
   dayColor,
   pointsOf,
@@ -12,83 +12,84 @@ import { RallyMap } from '../map/RallyMap.js';
 import { Button } from '../ui/Button.js';
 import { isWaypointAt } from './trouble.js';
 
-function markersOf({ stage, points, trouble, selected, onSelect, shaping, color }) {
-  const warned = (pointIndex) => {
-    const summary = trouble.find((entry) => entry.pointIndex === pointIndex)?.summary;
-    return summary && { kind: 'warning', caption: summary };
-  };
-  const waypoints = stage.waypoints.map((waypoint, index) => {
-    const marker = waypointMarker(waypoint, index, color);
-    const warning = warned(index + 1);
-    return {
-      ...marker,
-      ...(warning && { ...warning, label: `${marker.label}. ${warning.caption}` }),
-      selected: index + 1 === selected,
-      onPress: () => onSelect(index + 1),
-      onDragEnd: (point) => shaping.move(index, point),
-    };
-  });
-  const stops = points.flatMap((stop, pointIndex) => {
-    if (isWaypointAt(points, pointIndex)) return [];
-    const marker = stopMarker(stop);
-    const warning = warned(pointIndex);
-    return {
-      ...marker,
-      ...(warning && { ...warning, label: `${marker.label}. ${warning.caption}` }),
-    };
-  });
-  return [...stops, ...waypoints];
-}
-
-/** A stage to tap and pull into shape, over its previous line and the rest of its day. */
-export function ShapingMap({ day, stage, trouble, selected, focus, onSelect, shaping }) {
+/** A stage to tap and pull into shape, over the rest of its day and its `previous` route, if any. */
+export function ShapingMap({
+  day,
+  stage,
+  points,
+  previous,
+  trouble,
+  selected,
+  focus,
+  onSelect,
+  shaping,
+}) {
   const styles = useStyles();
   const theme = useTheme();
   const color = dayColor(theme, day);
-  const points = stagePoints(day, stage);
 
   const backdrop = useMemo(() => {
     const others = day.stages
       .filter(({ id }) => id !== stage.id)
       .flatMap((other) => stageLines(other, color));
-    const previous = stage.previous &&
-      !stage.stale && {
-        id: 'previous',
-        points: pointsOf(stage.previous),
-        color: theme.colors.textSoft,
-      };
-    return [...others, previous].filter(Boolean).map((line) => ({ ...line, muted: true }));
-  }, [day, stage, color, theme]);
+    const before = previous ? stageLines({ ...previous, id: 'previous' }, theme.colors.text) : [];
+    return [...others, ...before].map((line) => ({ ...line, muted: true }));
+  }, [day, stage.id, previous, color, theme]);
   const own = stageLines(stage, color).map((line) => ({
     ...line,
     onPull: (from, to) => shaping.add(to, from),
   }));
 
+  const markers = points.map((point, at) => {
+    const marker = isWaypointAt(points, at)
+      ? {
+          ...waypointMarker(point, at - 1, color),
+          selected: at === selected,
+          onPress: () => onSelect(at),
+          onDragEnd: (to) => shaping.move(at - 1, to),
+        }
+      : stopMarker(point);
+    const summary = trouble.find(({ pointIndex }) => pointIndex === at)?.summary;
+    return summary
+      ? { ...marker, kind: 'warning', caption: summary, label: `${marker.label}. ${summary}` }
+      : marker;
+  });
+
   return (
     <RallyMap
       label="Map of the stage. Press it to add a waypoint."
       lines={[...backdrop, ...own]}
-      markers={markersOf({ stage, points, trouble, selected, onSelect, shaping, color })}
+      markers={markers}
       fitKey={stage.id}
       fitTo={[...points, ...pointsOf(stage)]}
       focus={focus}
       onPress={shaping.add}
       onLongPress={shaping.add}
     >
-      {shaping.canUndo && (
-        <Button
-          kind="secondary"
-          compact
-          icon="rotate-left"
-          label="Undo"
-          onPress={shaping.undo}
-          style={styles.undo}
-        />
-      )}
+      <Row wrap style={styles.tools}>
+        {shaping.canUndo && (
+          <Button kind="secondary" compact icon="rotate-left" label="Undo" onPress={shaping.undo} />
+        )}
+        {isWaypointAt(points, selected) && (
+          <Button
+            kind="secondary"
+            compact
+            icon="trash-can"
+            label={`Remove ${selected}`}
+            onPress={() => shaping.remove(selected - 1)}
+          />
+        )}
+      </Row>
     </RallyMap>
   );
 }
 
-const useStyles = makeStyles(({ shadow, space }) => ({
-  undo: { position: 'absolute', top: space.md, left: space.md, ...shadow.card },
+const useStyles = makeStyles(({ size, space }) => ({
+  tools: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    right: size.target + 2 * space.md,
+    pointerEvents: 'box-none',
+  },
 }));

@@ -1,35 +1,46 @@
 import { AttributionControl, ScaleControl } from '@vis.gl/react-maplibre';
+import { useWide } from '../../../hooks/useWide.js';
 import { useUnits } from '../../../stores/preferencesStore.js';
 import { useTheme } from '../../../theme/index.js';
 
-const OPENSTREETMAP =
-  '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer" style="color: inherit">© OpenStreetMap contributors</a>';
-
-/** The scale bar and the credit that the map data's licence asks for, clear of what covers the map. */
-export function Credit({ inset }) {
+/** The scale bar, and the credits that the map's data and the operator's style ask for. */
+export function Credit({ inset, ownStyle }) {
   const { colors, font, radius, space } = useTheme();
-  const miles = useUnits() === 'mi';
-  const print = {
-    color: colors.textSoft,
-    backgroundColor: colors.card,
-    fontFamily: font.regular,
-    fontSize: 10,
-    lineHeight: '16px',
-    margin: `0 ${space.md}px ${inset.bottom + space.sm}px`,
-  };
+  const unit = useUnits() === 'mi' ? 'imperial' : 'metric';
+  // On a wide screen what covers the foot of a map leaves its corners free.
+  const bottom = space.sm + (useWide() ? 0 : inset.bottom);
+  const print = { color: colors.textSoft, font: `10px/16px ${font.regular}` };
 
   return (
     <>
       <ScaleControl
-        unit={miles ? 'imperial' : 'metric'}
+        unit={unit}
         maxWidth={80}
-        style={{ ...print, borderColor: colors.textSoft, backgroundColor: 'transparent' }}
+        style={{
+          ...print,
+          margin: `0 ${space.md}px ${bottom}px`,
+          borderColor: colors.textSoft,
+          background: 'none',
+        }}
       />
-      <AttributionControl
-        compact={false}
-        customAttribution={OPENSTREETMAP}
-        style={{ ...print, borderRadius: radius.sm }}
-      />
+      {!ownStyle && <AttributionControl compact style={{ marginBottom: bottom + space.xl }} />}
+      <a
+        href="https://www.openstreetmap.org/copyright"
+        target="_blank"
+        rel="noreferrer"
+        style={{
+          ...print,
+          position: 'absolute',
+          right: space.md,
+          bottom,
+          padding: `0 ${space.sm}px`,
+          borderRadius: radius.sm,
+          background: colors.card,
+          textDecoration: 'none',
+        }}
+      >
+        © OpenStreetMap contributors
+      </a>
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { Map } from '@vis.gl/react-maplibre';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../stores/connectionStore.js';
 import { useTheme } from '../../../theme/index.js';
 import { EmptyState } from '../../layout/EmptyState.js';
 import { atlasStyle } from './atlasStyle.js';
 import { BrowserMarker } from './BrowserMarker.js';
 import { Credit } from './Credit.js';
+import { MarkerRoom } from './MarkerRoom.js';
 import { RouteLayers } from './RouteLayers.js';
 import { usePointer } from './usePointer.js';
 
@@ -34,10 +34,11 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
   const theme = useTheme();
   const [map, setMap] = useState(null);
   const [unsupported, setUnsupported] = useState(false);
-  const { handlers, cursor, grip } = usePointer({ lines, ...events });
+  const { beginGesture, handlers, cursor, grip } = usePointer({ lines, ...events });
   const atlas = useMemo(() => atlasStyle(theme, region), [theme, region]);
   // Routes are drawn only once the style has loaded, which the operator's cannot do offline.
   const operatorStyle = useOnline() ? region?.mapStyleUrl : null;
+  const overAtlas = Boolean(region) && !operatorStyle;
 
   useEffect(() => {
     if (!map) return;
@@ -57,7 +58,7 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <div style={{ position: 'absolute', inset: 0 }} onPointerDown={beginGesture}>
       <Map
         ref={(handle) => handle && setMap(handle.getMap())}
         workerUrl={WORKER_URL}
@@ -76,12 +77,13 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
         onError={({ target }) => target === null && setUnsupported(true)}
         {...handlers}
       >
-        <RouteLayers lines={lines} grip={grip} overAtlas={Boolean(region) && !operatorStyle} />
+        <RouteLayers lines={lines} grip={grip} overAtlas={overAtlas} />
+        {overAtlas && <MarkerRoom markers={markers} captioned={captioned} />}
         {markers.map((marker) => (
           <BrowserMarker key={marker.id} marker={marker} captioned={captioned.has(marker.id)} />
         ))}
-        <Credit inset={inset} />
+        <Credit inset={inset} ownStyle={!operatorStyle} />
       </Map>
-    </View>
+    </div>
   );
 }

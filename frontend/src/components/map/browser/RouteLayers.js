@@ -3,33 +3,21 @@ import { useMemo } from 'react';
 import { ATLAS } from '../../../theme/atlas.js';
 import { useTheme } from '../../../theme/index.js';
 import { lineLook } from '../lineLook.js';
-import { FIRST_PLACE_LAYER } from './atlasLabels.js';
+import { LOWEST_LABEL_OVER_ROUTES } from './atlasLabels.js';
+import { collection, lineFeature, pointFeature } from './geojson.js';
 
 /** Drawn under every line, and so the one to ask which line the pointer is on. */
 export const ROUTE_LAYER = 'route-edge';
 
-const position = ({ lat, lon }) => [lon, lat];
-
-const feature = (type, coordinates, properties = {}) => ({
-  type: 'Feature',
-  properties,
-  geometry: { type, coordinates },
-});
-
-const collection = (features) => ({ type: 'FeatureCollection', features });
-
-const lineFeature = (line) =>
-  feature('LineString', line.points.map(position), {
+const routeFeature = (line) =>
+  lineFeature(line.points, {
     id: line.id,
     color: line.color,
     dashed: Boolean(line.dashed),
     ...lineLook(line),
   });
 
-const gripFeatures = ({ from, to = from }) => [
-  feature('LineString', [position(from), position(to)]),
-  feature('Point', position(to)),
-];
+const gripFeatures = ({ from, to = from }) => [lineFeature([from, to]), pointFeature(to)];
 
 const ROUND = { 'line-join': 'round', 'line-cap': 'round', 'line-sort-key': ['get', 'rank'] };
 const STROKE = {
@@ -40,11 +28,11 @@ const STROKE = {
 
 /** The lines, and the grip by which the mouse pulls one. */
 export function RouteLayers({ lines, grip, overAtlas }) {
-  const { colors, dark, font } = useTheme();
+  const { colors, dark } = useTheme();
   const { routeEdge } = dark ? ATLAS.dark : ATLAS.light;
-  const data = useMemo(() => collection(lines.map(lineFeature)), [lines]);
+  const data = useMemo(() => collection(lines.map(routeFeature)), [lines]);
   // On our own atlas the names of towns stay readable above a route.
-  const beforeId = overAtlas ? FIRST_PLACE_LAYER : undefined;
+  const beforeId = overAtlas ? LOWEST_LABEL_OVER_ROUTES : undefined;
 
   return (
     <>
@@ -72,25 +60,6 @@ export function RouteLayers({ lines, grip, overAtlas }) {
           layout={{ ...ROUND, 'line-cap': 'butt' }}
           paint={{ ...STROKE, 'line-dasharray': [1.8, 1.2] }}
         />
-        {overAtlas ? (
-          <Layer
-            id="route-direction"
-            type="symbol"
-            beforeId={beforeId}
-            filter={['all', ['!', ['get', 'dashed']], ['>', ['get', 'rank'], 1]]}
-            layout={{
-              'symbol-placement': 'line',
-              'symbol-spacing': 70,
-              'text-field': '›',
-              'text-font': [font.bold],
-              'text-size': 17,
-              'text-keep-upright': false,
-              'text-allow-overlap': true,
-              'text-ignore-placement': true,
-            }}
-            paint={{ 'text-color': routeEdge }}
-          />
-        ) : null}
       </Source>
       <Source id="grip" type="geojson" data={collection(grip ? gripFeatures(grip) : [])}>
         <Layer

@@ -1,5 +1,4 @@
-/** Routes are drawn below this layer and those after it. */
-export const FIRST_PLACE_LAYER = 'sight-names';
+export const LOWEST_LABEL_OVER_ROUTES = 'road-numbers';
 
 const name = ['get', 'name'];
 const kindIs = (...kinds) => ['in', ['get', 'kind'], ['literal', kinds]];
@@ -21,7 +20,7 @@ export function labelLayers(atlas, font) {
     'source-layer': sourceLayer,
     filter,
     layout: { 'text-font': [font.regular], 'text-field': name, 'text-size': 11, ...layout },
-    paint: { 'text-color': color, 'text-halo-color': atlas.halo, 'text-halo-width': 1.5 },
+    paint: { 'text-color': color, 'text-halo-color': atlas.halo, 'text-halo-width': 1.8 },
     ...more,
   });
   const alongLine = { 'symbol-placement': 'line', 'text-max-angle': 30 };
@@ -59,7 +58,7 @@ export function labelLayers(atlas, font) {
       { ...alongLine, 'text-size': byZoom(13, 10, 17, 13) },
       { minzoom: 13.5 },
     ),
-    label('road-numbers', 'roads', ['has', 'ref'], atlas.roadNumber, {
+    label(LOWEST_LABEL_OVER_ROUTES, 'roads', ['has', 'ref'], atlas.roadNumber, {
       'symbol-placement': 'line',
       'symbol-spacing': 320,
       'text-field': ['get', 'ref'],
@@ -69,7 +68,7 @@ export function labelLayers(atlas, font) {
       'text-padding': 24,
     }),
     place(
-      FIRST_PLACE_LAYER,
+      'sight-names',
       ['viewpoint', 'sight', 'hotel', 'meal', 'fuel'],
       atlas.roadName,
       signed('•', name),
@@ -88,7 +87,7 @@ export function labelLayers(atlas, font) {
     place('pass-names', ['pass'], atlas.summit, {
       ...signed(')(', withHeight),
       'text-size': 10.5,
-      'text-padding': 14,
+      'text-padding': 20,
     }),
     place('village-names', ['village'], atlas.village, { 'text-size': byZoom(9, 11, 15, 15) }),
     place('town-names', ['town'], atlas.town, {

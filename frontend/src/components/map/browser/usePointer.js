@@ -68,11 +68,7 @@ export function usePointer({ lines, onPress, onLongPress }) {
   }, [pulling]);
 
   const handlers = {
-    onTouchStart: () => (spent.current = false),
     onMouseDown(event) {
-      // A browser follows a tap with mouse events, and those start nothing new.
-      if (event.originalEvent.sourceCapabilities?.firesTouchEvents) return;
-      spent.current = false;
       if (event.originalEvent.button !== 0 || onMarker(event)) return;
       const line = lineAt(event);
       if (!line?.onPull) return setHeld(toPoint(event.lngLat));
@@ -101,7 +97,8 @@ export function usePointer({ lines, onPress, onLongPress }) {
   };
 
   const cursor = (pull && 'grabbing') || (hover && 'pointer') || undefined;
-  return { handlers, cursor, grip: pull ?? (hover?.from ? hover : null) };
+  const beginGesture = () => (spent.current = false);
+  return { beginGesture, handlers, cursor, grip: pull ?? (hover?.from ? hover : null) };
 }
 
 /** Calls `act` once `subject` has stayed the same, and not null, for `delayMs`. */
