@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { dayOf, timeOf } from '../components/chat/chatTimes.js';
 import { Column } from '../components/layout/Column.js';
 import { EmptyState } from '../components/layout/EmptyState.js';
+import { ListCell } from '../components/layout/ListCell.js';
 import { Page } from '../components/layout/Page.js';
 import { ResourceView } from '../components/layout/ResourceView.js';
 import { GroupedRow } from '../components/people/GroupedRow.js';
@@ -40,6 +41,7 @@ export function MemberHistoryScreen({ rally }) {
           <FlashList
             tabIndex={0}
             data={entries}
+            CellRendererComponent={ListCell}
             keyExtractor={({ seq }) => String(seq)}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingTop: space.xl, paddingBottom: clearance + space.xl }}

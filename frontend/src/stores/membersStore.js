@@ -23,9 +23,11 @@ export const memberships = createLiveList('members', {
 /** Shows the outcome at once, then fetches whatever else has changed with it. */
 function showAction(rallyId, action, ids) {
   const { sets } = MEMBER_ACTIONS[action];
-  memberships.apply(rallyId, (list) =>
-    list.map((one) => (ids.includes(one.id) ? { ...one, ...sets } : one)),
-  );
+  const after = (one) => {
+    if (ids.includes(one.id)) return { ...one, ...sets };
+    return action === 'handOver' && one.role === 'owner' ? { ...one, role: 'admin' } : one;
+  };
+  memberships.apply(rallyId, (list) => list.map(after));
   if (memberships.get(rallyId).data) memberships.refresh(rallyId);
 }
 

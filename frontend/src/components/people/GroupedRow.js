@@ -11,10 +11,14 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   row: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+  },
 }));

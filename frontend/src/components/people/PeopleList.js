@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme/index.js';
 import { EmptyState } from '../layout/EmptyState.js';
+import { ListCell } from '../layout/ListCell.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 import { Avatar } from '../ui/Avatar.js';
@@ -91,6 +92,7 @@ export function PeopleList({ rally, members, queue, clearance, onOpen, children 
       <FlashList
         data={itemsOf(queue.shown, members)}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         keyboardShouldPersistTaps="handled"
