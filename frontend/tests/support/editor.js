@@ -1,16 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { ProgramEditorScreen } from '../../src/screens/ProgramEditorScreen.js';
+import { serveRegion } from './map.js';
 import { serveDraft } from './program.js';
 import { aRally, renderScreen } from './render.js';
-
-jest.mock('react-native-maps', () => require('./fakeMap.js'));
 
 // The test renderer gives the scroll view no native tag, which Reanimated warns of in every test.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** The program editor on `draft`. Gives `served` of `serveDraft`, and `actions` of `renderScreen`. */
 export async function renderEditor(draft, params) {
+  serveRegion();
   const served = serveDraft(draft);
   const { actions } = await renderScreen(ProgramEditorScreen, { rally: aRally(), params });
   await screen.findByText('Add a stop');

@@ -1,5 +1,7 @@
 import { countOf, formatDistance, formatDuration } from '@rally-roadbook/domain/format.js';
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal/lite';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useUnits } from '../../../stores/preferencesStore.js';
 import { makeStyles } from '../../../theme/index.js';
@@ -13,7 +15,14 @@ import { Rail } from './Rail.js';
 import { useRevealed } from './scrolling.js';
 
 /** The drive between the two stops in `names`. It leads to the route, and takes a stop in between. */
-export function StageRow({ dayId, color, stage, flags, names: [from, to], selected }) {
+export const StageRow = memo(function StageRow({
+  dayId,
+  color,
+  stage,
+  flags,
+  names: [from, to],
+  selected,
+}) {
   const styles = useStyles();
   const units = useUnits();
   const navigation = useNavigation();
@@ -65,7 +74,7 @@ export function StageRow({ dayId, color, stage, flags, names: [from, to], select
       </View>
     </View>
   );
-}
+}, dequal);
 
 const useStyles = makeStyles(({ colors, radius, size, space, tones }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 2, paddingHorizontal: 6 },

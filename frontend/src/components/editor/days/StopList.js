@@ -9,11 +9,12 @@ import { dayColor } from '../../map/programLayers.js';
 import { useControls } from '../editorContext.js';
 import { reorderStop } from '../quickEdits.js';
 import { flagsOn } from '../stageTrouble.js';
+import { Lift } from './Lift.js';
 import { ScrollingContext } from './scrolling.js';
 import { StageRow } from './StageRow.js';
 import { StopRow } from './StopRow.js';
 
-// Compared by value: the server's answer replaces the whole day, yet an edit changes few rows.
+// Compared by value, since each edit builds all entries anew and changes few of them.
 const Entry = memo(function Entry({
   dayId,
   color,
@@ -27,11 +28,8 @@ const Entry = memo(function Entry({
 }) {
   return (
     <>
-      <StopRow
-        {...{ dayId, color, stop, times, first }}
-        last={!stage}
-        selected={selected === 'stop'}
-      />
+      <Lift />
+      <StopRow {...{ color, stop, times, first }} last={!stage} selected={selected === 'stop'} />
       {stage && (
         <StageRow
           {...{ dayId, color, stage, flags }}

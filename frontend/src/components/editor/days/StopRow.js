@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { makeStyles } from '../../../theme/index.js';
@@ -21,10 +22,30 @@ function Line({ children, color = 'textSoft', lines }) {
   );
 }
 
-/** A stop with its timetable. Selected, it shows its text in full, and its tools. */
-export function StopRow({ dayId, color, stop, times, first, last, selected }) {
+// One changed time moves every later one, and these need no redraw for that.
+const EditAndGrip = memo(function EditAndGrip({ stopId, name }) {
   const styles = useStyles();
-  const { select, openSheet } = useControls();
+  const { openSheet } = useControls();
+  return (
+    <View style={styles.buttons}>
+      <RoundButton
+        icon="pen"
+        label={`Edit ${name}`}
+        onPress={() => openSheet({ kind: 'changeStop', stopId })}
+      />
+      <Sortable.Handle>
+        <View testID="grip" style={styles.grip}>
+          <Icon name="grip-vertical" size={16} color="textSoft" />
+        </View>
+      </Sortable.Handle>
+    </View>
+  );
+});
+
+/** A stop with its timetable. Selected, it shows its text in full, and its tools. */
+export function StopRow({ color, stop, times, first, last, selected }) {
+  const styles = useStyles();
+  const { select } = useControls();
   const lines = selected ? undefined : 2;
   const time = leadingTime(times);
 
@@ -65,25 +86,14 @@ export function StopRow({ dayId, color, stop, times, first, last, selected }) {
           )}
         </View>
       </Touchable>
-      <View style={styles.buttons}>
-        <RoundButton
-          icon="pen"
-          label={`Edit ${stop.name}`}
-          onPress={() => openSheet({ kind: 'changeStop', dayId, stopId: stop.id })}
-        />
-        <Sortable.Handle>
-          <View testID="grip" style={styles.grip}>
-            <Icon name="grip-vertical" size={16} color="textSoft" />
-          </View>
-        </Sortable.Handle>
-      </View>
+      <EditAndGrip stopId={stop.id} name={stop.name} />
       {selected && <StopTools stopId={stop.id} />}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space, tones }) => ({
-  row: { borderRadius: radius.md, backgroundColor: colors.card },
+const useStyles = makeStyles(({ radius, size, space, tones }) => ({
+  row: { borderRadius: radius.md },
   selected: { backgroundColor: tones.info.fill },
   railIn: { height: space.md },
   railOut: { top: size.target },
