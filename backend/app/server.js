@@ -24,7 +24,7 @@ export async function startServer(settings, log, now) {
 
   const { host, port } = settings;
   try {
-    await app.listen({ host, port, listenTextResolver: () => 'Listening' });
+    await app.listen({ host, port });
   } catch (error) {
     await close();
     if (!['listen', 'getaddrinfo'].includes(error.syscall)) throw error;

@@ -7,9 +7,9 @@ const DEADLOCK_ATTEMPTS = 3;
 
 /** Connects to PostgreSQL or SQLite, as the settings say, and brings the tables up to date. */
 export async function openDatabase(settings, log) {
-  const { connect } = await (settings.databaseUrl
-    ? import('./postgres.js')
-    : import('./sqlite.js'));
+  const { connect } = settings.databaseUrl
+    ? await import('./postgres.js')
+    : await import('./sqlite.js');
   let db;
   let events;
   try {

@@ -1,0 +1,37 @@
+export default {
+  workspaces: {
+    '.': {
+      entry: [
+        // Chosen at run time, or run by path.
+        'backend/app/api/{routes,frames}/*.js',
+        'backend/app/db/{postgres,sqlite}.js',
+        'backend/app/db/migrations/*.js',
+        '{backend/tests,e2e}/**/*.{test,postgres,install,maps}.js',
+        'bench/scenarios/*.js',
+        'bench/support/{bareServer,printPeakMemory}.js',
+        'scripts/phone.js',
+      ],
+      project: ['*.js', '{backend,bench,e2e,scripts}/**/*.js'],
+      ignoreDependencies: [
+        // Its tiles are read as files.
+        '@mapbox/mvt-fixtures',
+        // The packed server carries domain/ as plain files, so it brings their dependencies.
+        'dequal',
+        'fast-xml-parser',
+      ],
+    },
+    domain: { entry: ['tests/**/*.{test,tools}.js'] },
+    frontend: {
+      entry: [
+        'metro.config.js',
+        // Metro picks one twin by platform, and Jest puts a fake in a library's place.
+        'src/**/*.{native,web}.js',
+        'tests/support/fake{Location,Map}.js',
+      ],
+      // knip cannot resolve twins, which ESLint checks. babel-jest comes with the jest-expo preset.
+      ignoreUnresolved: [/^\.[\w./]*\/\w+$/, 'babel-jest'],
+      // knip assumes it of every Expo app.
+      ignoreDependencies: ['expo-updates'],
+    },
+  },
+};
