@@ -1,5 +1,5 @@
 import { stop } from '@rally-roadbook/domain/tests/program/drafts.js';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { FeedScreen } from '../src/screens/FeedScreen.js';
 import { pickPhoto, uploadPhoto } from '../src/services/photos.js';
 import { createFeedStore } from '../src/stores/feedStore.js';
@@ -25,8 +25,7 @@ const aPost = (seq, fields) => ({
 });
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const type = async (text) =>
-  fireEvent.changeText(await screen.findByLabelText('Your update'), text);
+const type = async (text) => userEvent.paste(await screen.findByLabelText('Your update'), text);
 const deleteButtons = () => screen.queryAllByLabelText(/^Delete post/);
 
 function openFeed(posts, role = 'participant') {
