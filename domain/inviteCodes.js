@@ -2,7 +2,7 @@
 export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const CODE_LENGTH = 6;
 
-const SEPARATORS = /[\s\p{Dash}\p{Cf}]/gu;
+const SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
 const CODE_IN_LINK = /\/join\/?#([a-z\d-]+)/i;
 const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 

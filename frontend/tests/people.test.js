@@ -93,8 +93,7 @@ test('Select all leaves out a request that arrives later, and warns of a removed
   expect(server.bodiesOf(DECISIONS)).toEqual([
     { status: 'approved', membershipIds: ['pia', 'rex'] },
   ]);
-  await screen.findByText('Approved Pia.');
-  await screen.findByText('Rex: Already declined by Olga.');
+  await screen.findByText('Approved Pia. Rex: Already declined by Olga.');
 });
 
 test('a decision that cannot be sent says so and keeps the ticks', async () => {

@@ -11,7 +11,7 @@ const STANDINGS = {
     tone: 'accent',
     title: 'Waiting for approval',
     message:
-      'Your request has reached the organizer. The rally opens here as soon as you are approved, and you can close the app meanwhile.',
+      'The organizer has your request, with your profile. The rally opens here as soon as you are approved, and you can close the app meanwhile.',
   },
   declined: {
     icon: 'circle-xmark',

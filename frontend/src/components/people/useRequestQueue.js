@@ -1,10 +1,10 @@
 import { countOf } from '@rally-roadbook/domain/format.js';
 import { findByName } from '@rally-roadbook/domain/memberList.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useRequests } from '../../hooks/useMembers.js';
 import { confirm } from '../../stores/dialogStore.js';
 import { decideRequests } from '../../stores/membersStore.js';
-import { toast } from '../../stores/toastStore.js';
+import { dismissToast, toast } from '../../stores/toastStore.js';
 
 const DONE = { approve: 'Approved', decline: 'Declined' };
 const SKIPPED_NAMED = 3;
@@ -23,16 +23,14 @@ const confirmDecline = (requests) =>
     destructive: true,
   });
 
-function report(action, requests, { decided, skipped }) {
+function outcomeInWords(action, requests, { decided, skipped }) {
   const done = requests.filter(({ id }) => decided.includes(id));
-  if (done.length > 0) toast(`${DONE[action]} ${whoAre(done)}.`, { tone: 'success' });
-  if (skipped.length === 0) return;
-
   const lines = skipped
     .slice(0, SKIPPED_NAMED)
     .map(({ id, message }) => `${requests.find((one) => one.id === id).displayName}: ${message}`);
+  if (done.length > 0) lines.unshift(`${DONE[action]} ${whoAre(done)}.`);
   if (skipped.length > SKIPPED_NAMED) lines.push(`And ${skipped.length - SKIPPED_NAMED} more.`);
-  toast(lines.join('\n'), { tone: 'warning' });
+  return lines.join('\n');
 }
 
 /** The requests that match `query`, which of all are ticked, and how to decide them. */
@@ -41,7 +39,11 @@ export function useRequestQueue(rally, query) {
   const [ticks, setTicks] = useState(new Set());
   const isSelected = (request) => ticks.has(tickOf(request));
 
+  // Each next step clears the last outcome, which would lie over the buttons for the one after.
+  const lastToast = useRef(null);
+
   function select(chosen, ticked) {
+    dismissToast(lastToast.current);
     setTicks((before) => {
       const after = new Set(before);
       for (const tick of chosen.map(tickOf)) after[ticked ? 'add' : 'delete'](tick);
@@ -52,7 +54,10 @@ export function useRequestQueue(rally, query) {
   async function decide(action, chosen) {
     if (action === 'decline' && !(await confirmDecline(chosen))) return;
     const ids = chosen.map(({ id }) => id);
-    report(action, chosen, await decideRequests(rally.id, action, ids));
+    const outcome = await decideRequests(rally.id, action, ids);
+    const tone = outcome.skipped.length > 0 ? 'warning' : 'success';
+    dismissToast(lastToast.current);
+    lastToast.current = toast(outcomeInWords(action, chosen, outcome), { tone });
   }
 
   return {
