@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused } from '../support/client.js';
-import { PARIS, PLACES } from '../support/demoRegion.js';
+import { OPEN_WATER, PARIS, PLACES } from '../support/demoRegion.js';
 import { serverForFile } from '../support/server.js';
 import { readTile, tileAt } from '../support/vectorTiles.js';
 
@@ -71,6 +71,13 @@ test('tiles are open, compressed on request, and kept for long under their versi
 
     assert.equal((await user.get(`/${source}/${tilePath(tileAt(PARIS, 13))}`)).status, 204);
   }
+});
+
+test('the demo region has its sea', async () => {
+  const { water } = readTile(
+    await server.anonymous.ok.get(`/labels/${tilePath(tileAt(OPEN_WATER, 14))}`),
+  );
+  assert.equal(water.length, 1);
 });
 
 test('a server without a region says so', async () => {

@@ -6,10 +6,9 @@ const POINT = 1;
 /** How far apart, in tile units, the two halves of a way that a tile edge cut may end. */
 const CUT_TOLERANCE = 8;
 
-const isWorthKeeping = (tags) =>
-  ['name', 'highway', 'natural', 'waterway', 'landuse', 'leisure', 'tourism', 'boundary'].some(
-    (key) => key in tags,
-  );
+/** House numbers, trees and nameless buildings are most of the data, and of no use to us. */
+const isWorthKeeping = ({ type, properties: tags }) =>
+  'name' in tags || 'tourism' in tags || (type === POINT ? 'amenity' in tags : !tags.building);
 
 const osmTags = (properties) =>
   Object.fromEntries(
@@ -55,7 +54,7 @@ export function stitchTiles(tiles) {
 
     for (let index = 0; index < layer.length; index++) {
       const feature = layer.feature(index);
-      if (!isWorthKeeping(feature.properties)) continue;
+      if (!isWorthKeeping(feature)) continue;
       const tags = osmTags(feature.properties);
       for (const points of feature.loadGeometry()) {
         if (feature.type === POINT) addNode(inWorld(points[0]), tags);
