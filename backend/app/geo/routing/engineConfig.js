@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 /** A point with no road this near is refused. Valhalla's 35 km would route a town abroad to the border. */
-export const ROAD_SEARCH_M = 5000;
+const ROAD_SEARCH_M = 5000;
 
 /** The zoom from which tiles show each road class, motorway first. */
 export const ROAD_CLASS_ZOOMS = [6, 6, 7, 9, 10, 12, 12, 14];
