@@ -7,7 +7,7 @@ const MINUTE_MS = 60_000;
 export const SEND_EVERY_MS = 30_000;
 /** Two positions sent 30 s apart may arrive this much closer together. */
 export const SEND_JITTER_MS = 5000;
-export const GREY_AFTER_MS = 10 * MINUTE_MS;
+const GREY_AFTER_MS = 10 * MINUTE_MS;
 export const GONE_AFTER_MS = 120 * MINUTE_MS;
 
 export const fixSchema = z.object({

@@ -23,7 +23,7 @@ export const defineTask = (name, task) => tasks.set(name, task);
 
 export const getForegroundPermissionsAsync = async () => ({ granted: phone.granted });
 
-export const requestForegroundPermissionsAsync = getForegroundPermissionsAsync;
+export const requestForegroundPermissionsAsync = () => getForegroundPermissionsAsync();
 
 export const hasStartedLocationUpdatesAsync = async () => phone.running !== null;
 
