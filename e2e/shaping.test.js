@@ -57,7 +57,7 @@ test('Acceptance check 6: a waypoint makes the stage stale and blocks publishing
   await assertAccessible(page);
   await screenshot(page, 'shaping-stale-phone');
 
-  await see(admin, 'The waypoints changed by Olga');
+  await see(admin, 'Waypoints changed by Olga');
   await press(admin, 'Publish');
   await see(admin, '1 route needs an update first');
   assert.equal(await button(admin, 'Publish version 2').isDisabled(), true);

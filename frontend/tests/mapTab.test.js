@@ -8,8 +8,6 @@ import { line, readyMap, tapLine, tapMarker } from './support/map.js';
 import { aDraft, aPublished } from './support/program.js';
 import { aRally, renderScreen } from './support/render.js';
 
-jest.mock('react-native-maps', () => require('./support/fakeMap.js'));
-
 const tour = () =>
   aDraft(
     [

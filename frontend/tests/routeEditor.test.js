@@ -17,8 +17,6 @@ import {
 import { aDraft, serveDraft } from './support/program.js';
 import { aRally, deliver, renderScreen } from './support/render.js';
 
-jest.mock('react-native-maps', () => require('./support/fakeMap.js'));
-
 const STAGE = 'Vella_Canillo';
 const plain = () => aDraft([stop('Vella', 0), stop('Canillo', 40)]);
 const through = (...waypoints) => routed(shaped(plain(), STAGE, waypoints));

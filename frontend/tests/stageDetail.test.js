@@ -11,7 +11,6 @@ import { aDraft, aPublished, serveDraft } from './support/program.js';
 import { aRally, renderScreen } from './support/render.js';
 
 const mockFiles = new Map();
-jest.mock('react-native-maps', () => require('./support/fakeMap.js'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openURL: jest.fn(async () => true),

@@ -1,4 +1,3 @@
-import { formatDay } from '@rally-roadbook/domain/format.js';
 import { roadOptionsOf } from '@rally-roadbook/domain/program/roadOptions.js';
 import { stagePoints } from '@rally-roadbook/domain/program/stageRoutes.js';
 import { useMemo, useState } from 'react';
@@ -31,9 +30,9 @@ import { useTheme } from '../theme/index.js';
 export function StageDetailScreen({ rally, route, navigation }) {
   const { stageId, draft } = route.params;
   const program = useProgram(rally.id, { draft: Boolean(draft) });
-  const titles = ({ day, from }) => ({
+  const titles = ({ day, from, to }) => ({
     title: `Day ${day.index + 1}, stage ${from.order + 1}`,
-    subtitle: `${program.isDraft ? 'Draft · ' : ''}${formatDay(day.date)}`,
+    subtitle: `${program.isDraft ? 'Draft · ' : ''}${from.name} to ${to.name}`,
   });
 
   return (
@@ -82,21 +81,21 @@ function StageDetail({ program, isDraft, day, stage, from, to, onShape }) {
       <Stack>
         <Card>
           <StageFigures day={day} stage={stage} />
-          <StageCourse markers={layers.markers} color={color} />
           {isDraft ? (
             <StageStatus rallyId={rallyId} stage={stage} />
           ) : (
             <RoadNotes stage={stage} roadOptions={roadOptions} />
           )}
+          {stage.stale ? (
+            <UpdateRoutesButton rallyId={rallyId} stageId={stage.id} />
+          ) : (
+            <OpenInNavigation
+              points={stagePoints(day, stage)}
+              roadOptions={roadOptionsOf(stage, roadOptions)}
+            />
+          )}
+          <StageCourse markers={layers.markers} color={color} />
         </Card>
-        {stage.stale ? (
-          <UpdateRoutesButton rallyId={rallyId} stageId={stage.id} />
-        ) : (
-          <OpenInNavigation
-            points={stagePoints(day, stage)}
-            roadOptions={roadOptionsOf(stage, roadOptions)}
-          />
-        )}
         <ExportGpx kind="secondary" {...{ program, day, stage }} />
         {isDraft && (
           <Button kind="secondary" icon="bezier-curve" label="Shape the route" onPress={onShape} />

@@ -36,7 +36,6 @@ export function StagePreview({ stage, lines, markers, turn }) {
     id: 'turn',
     kind: 'turn',
     label: 'The chosen turn',
-    selected: true,
     ...turnPoint,
   };
 

@@ -11,7 +11,6 @@ const RIGHT_TURNS = {
   square: 'M14 31V16h16M25 11l5 5-5 5',
   sharp: 'M14 31V11l14 14M28 18v7h-7',
   back: 'M14 31V16a6 6 0 0 1 12 0v11M21 22l5 5 5-5',
-  roundabout: 'M20 31v-8a7 7 0 1 1 .01 0',
 };
 
 const TULIPS = {
@@ -24,10 +23,14 @@ const TULIPS = {
   sharpRight: ['sharp'],
   sharpLeft: ['sharp', 'mirrored'],
   uTurn: ['back', 'mirrored'],
-  roundabout: ['roundabout'],
 };
 
-const ICONS = { depart: 'flag', arrive: 'flag-checkered', ferry: 'ferry' };
+const ICONS = {
+  depart: 'flag',
+  arrive: 'flag-checkered',
+  roundabout: 'arrows-spin',
+  ferry: 'ferry',
+};
 
 export function TurnSign({ kind }) {
   const { fill, text } = useTheme().tones.info;

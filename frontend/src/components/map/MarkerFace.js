@@ -45,7 +45,7 @@ function lookOf({ kind, type, color, greyed }, { colors, stopColors, tones }) {
             icon: 'user',
           };
     case 'turn':
-      return { size: 16, fill: colors.onAccent };
+      return { size: 18, fill: colors.accent, ring: colors.onAccent };
     default:
       return {
         size: 38,

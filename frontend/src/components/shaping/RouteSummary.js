@@ -16,7 +16,7 @@ export function RouteSummary({ rallyId, day, stage, points, previous, trouble, o
       <StageStatus rallyId={rallyId} stage={stage} />
       {previous && (
         <Text variant="small" color="textSoft">
-          Compared with the route before, which is grey on the map.
+          The route before is grey on the map.
         </Text>
       )}
       <UpdateRoutesButton rallyId={rallyId} stageId={stage.id} />

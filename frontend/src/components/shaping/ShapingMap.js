@@ -75,7 +75,7 @@ export function ShapingMap({
             kind="secondary"
             compact
             icon="trash-can"
-            label={`Remove ${selected}`}
+            label="Remove"
             onPress={() => shaping.remove(selected - 1)}
           />
         )}

@@ -46,8 +46,10 @@ export function useShaping(rallyId, day, stage) {
 
   // The name follows in a second edit, so that a slow look-up never holds up the marker.
   async function name(waypoint) {
-    const { road, name: place, locality } = await placeNear(waypoint);
-    const words = [...new Set([road ?? place, locality].filter(Boolean))].join(', ');
+    const { road, name: place, type, locality } = await placeNear(waypoint);
+    // A pass or a viewpoint says more than the number of its road. A hotel beside the road does not.
+    const spot = type === 'poi' ? place : (road ?? place);
+    const words = !locality || spot.includes(locality) ? spot : `${spot}, ${locality}`;
     const now = findStage(currentDraft(rallyId), stage.id).stage.waypoints;
     const named = (other) =>
       samePosition(other, waypoint) ? { ...other, name: words.slice(0, LIMITS.nameChars) } : other;

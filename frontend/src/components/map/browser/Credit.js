@@ -20,7 +20,7 @@ export function Credit({ inset, ownStyle }) {
           ...print,
           margin: `0 ${space.md}px ${bottom}px`,
           borderColor: colors.textSoft,
-          background: 'none',
+          background: colors.card,
         }}
       />
       {!ownStyle && <AttributionControl compact style={{ marginBottom: bottom + space.xl }} />}

@@ -1,6 +1,7 @@
 import { Map } from '@vis.gl/react-maplibre';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useMemo, useState } from 'react';
+import { useResource } from '../../../hooks/useResource.js';
 import { useOnline } from '../../../stores/connectionStore.js';
 import { useTheme } from '../../../theme/index.js';
 import { EmptyState } from '../../layout/EmptyState.js';
@@ -36,8 +37,9 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
   const [unsupported, setUnsupported] = useState(false);
   const { beginGesture, handlers, cursor, grip } = usePointer({ lines, ...events });
   const atlas = useMemo(() => atlasStyle(theme, region), [theme, region]);
+  const { data: config } = useResource('/config');
   // Routes are drawn only once the style has loaded, which the operator's cannot do offline.
-  const operatorStyle = useOnline() ? region?.mapStyleUrl : null;
+  const operatorStyle = useOnline() ? config?.mapStyleUrl : null;
   const overAtlas = Boolean(region) && !operatorStyle;
 
   useEffect(() => {
@@ -77,7 +79,8 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
         onError={({ target }) => target === null && setUnsupported(true)}
         {...handlers}
       >
-        <RouteLayers lines={lines} grip={grip} overAtlas={overAtlas} />
+        {/* Keyed, because MapLibre loses a layer that is moved below one it has yet to load. */}
+        <RouteLayers key={overAtlas} lines={lines} grip={grip} overAtlas={overAtlas} />
         {overAtlas && <MarkerRoom markers={markers} captioned={captioned} />}
         {markers.map((marker) => (
           <BrowserMarker key={marker.id} marker={marker} captioned={captioned.has(marker.id)} />
