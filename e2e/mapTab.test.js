@@ -65,6 +65,9 @@ test('the Map tab shows every stop over our own tiles, and a line leads to its s
   await settledMap(page, day.stops);
   await marker(page, day.stops[1].id).click();
   await see(page, 'Table for 12');
+  await settledMap(page, day.stops);
+  // Its card does not cover it.
+  await marker(page, day.stops[1].id).click({ trial: true });
   await assertAccessible(page);
   await screenshot(page, 'map-phone-dark');
 

@@ -16,9 +16,6 @@ import { makeStyles, useTheme } from '../theme/index.js';
 
 const NO_PROGRAM = { days: [] };
 
-// The height of the map's credit, which nothing may cover.
-const CREDIT_HEIGHT = 32;
-
 export function MapScreen({ rally, navigation }) {
   const program = useProgram(rally.id);
   const openStage = ({ id }) =>
@@ -51,7 +48,7 @@ function RallyOverview({ rallyId, program, onOpenStage }) {
   const people = usePeopleMarkers(rallyId);
   const [dayId, setDayId] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
-  const [controlHeight, setControlHeight] = useState(0);
+  const [dockHeight, setDockHeight] = useState(0);
 
   const days = useMemo(() => program.days.filter((day) => day.stops.length > 0), [program]);
   const activeDay = days.find(({ id }) => id === dayId);
@@ -70,7 +67,6 @@ function RallyOverview({ rallyId, program, onOpenStage }) {
   const stop = findStop(program, selectedId);
   const stage = findStage(program, selectedId);
   const card = { onOpenStage, onClose: () => setSelectedId(null) };
-  const covered = clearance + controlHeight;
 
   function showDay(id) {
     setDayId(id);
@@ -84,9 +80,11 @@ function RallyOverview({ rallyId, program, onOpenStage }) {
         label="Map of the rally"
         lines={lines}
         markers={[...markers, ...people]}
-        fitKey={`${activeDayId} ${days.length > 0} ${covered > clearance}`}
+        fitKey={`${activeDayId} ${days.length > 0} ${dockHeight > 0}`}
         fitTo={inView.length > 0 ? inView : people}
-        inset={{ bottom: covered }}
+        inset={{ bottom: clearance + dockHeight }}
+        // A stop's card must not hide the stop.
+        focus={stop && { lat: stop.stop.lat, lon: stop.stop.lon, key: dockHeight }}
         onPress={card.onClose}
       >
         {days.length === 0 && (
@@ -96,18 +94,14 @@ function RallyOverview({ rallyId, program, onOpenStage }) {
               : 'The route shows here once the program has stops.'}
           </Notice>
         )}
-        <View style={[styles.dock, { bottom: covered + CREDIT_HEIGHT }]}>
+        <View
+          style={[styles.dock, { bottom: clearance }]}
+          onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
+        >
           <View style={styles.docked}>
             {stop && <StopCard {...stop} {...card} />}
             {stage && <StageCard {...stage} {...card} />}
-          </View>
-        </View>
-        <View
-          style={[styles.dock, styles.control, { bottom: clearance }]}
-          onLayout={({ nativeEvent }) => setControlHeight(nativeEvent.layout.height)}
-        >
-          <View style={styles.docked}>
-            <SharingControl rallyId={rallyId} />
+            {!stop && !stage && <SharingControl rallyId={rallyId} />}
           </View>
         </View>
       </RallyMap>
@@ -122,8 +116,8 @@ const useStyles = makeStyles(({ space }) => ({
     left: space.md,
     right: space.md,
     alignItems: 'center',
+    paddingBottom: space.sm,
     pointerEvents: 'box-none',
   },
-  control: { paddingBottom: space.sm },
   docked: { width: '100%', maxWidth: 520, pointerEvents: 'box-none' },
 }));

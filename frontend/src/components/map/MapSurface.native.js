@@ -17,7 +17,7 @@ function cameraOf(map) {
         { edgePadding: margin, animated },
       ),
     // Google counts zoom in tiles of half the size, so its levels are one higher.
-    centerOn: async (point, leastZoom = 0) =>
+    centerOn: async (point, { leastZoom }) =>
       map.animateCamera({
         center: toCoordinate(point),
         zoom: Math.max(leastZoom + 1, await zoomOf()),

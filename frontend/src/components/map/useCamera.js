@@ -41,12 +41,12 @@ export function useCamera({ camera, size, bounds, inset, home, fitKey, fitPoints
   });
 
   const reveal = useEffectEvent(() => {
-    if (focus.close) return camera.centerOn(focus, CLOSE_ZOOM);
+    if (focus.close) return camera.centerOn(focus, { inset, leastZoom: CLOSE_ZOOM });
     // A fit that is still on its way will show the point, and must not be cut short.
     if (!bounds || lastFit.current?.boundsBefore === bounds) return;
     const { x, y } = toScreen(focus, bounds, size);
     const inView = x > 0 && x < size.width && y > inset.top && y < size.height - inset.bottom;
-    if (!inView) camera.centerOn(focus);
+    if (!inView) camera.centerOn(focus, { inset, leastZoom: 0 });
   });
 
   useEffect(() => {

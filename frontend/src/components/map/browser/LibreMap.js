@@ -25,8 +25,12 @@ const cameraOf = (map) => ({
     map.resize();
     map.fitBounds(bounds, { padding, animate: animated, duration: 500 });
   },
-  centerOn: ({ lat, lon }, leastZoom = 0) =>
-    map.easeTo({ center: [lon, lat], zoom: Math.max(leastZoom, map.getZoom()) }),
+  centerOn: ({ lat, lon }, { inset, leastZoom }) =>
+    map.easeTo({
+      center: [lon, lat],
+      zoom: Math.max(leastZoom, map.getZoom()),
+      offset: [0, (inset.top - inset.bottom) / 2],
+    }),
   zoomBy: (steps) => map.zoomTo(map.getZoom() + steps),
 });
 
@@ -60,7 +64,10 @@ export function LibreMap({ lines, markers, captioned, inset, embedded, label, re
   }
 
   return (
-    <div style={{ position: 'absolute', inset: 0 }} onPointerDown={beginGesture}>
+    <div
+      style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
+      onPointerDown={beginGesture}
+    >
       <Map
         ref={(handle) => handle && setMap(handle.getMap())}
         workerUrl={WORKER_URL}
