@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../../backend/tests/support/eventually.js';
+import { field, press } from './page.js';
+
+export const chatPath = (rally, conversation) =>
+  `/rallies/${rally.id}/chat${conversation ? `/${conversation.id}` : ''}`;
+
+export const messageField = (page) => field(page, 'Message');
+
+export async function write(page, words) {
+  await messageField(page).fill(words);
+  await press(page, 'Send');
+}
+
+/** The texts of the messages that are drawn, from the top down. The list reuses its elements. */
+export const shownTexts = (page) =>
+  page.getByTestId('message-text').evaluateAll((elements) =>
+    elements
+      .map((element) => [element.getBoundingClientRect().top, element.textContent])
+      .sort(([one], [other]) => one - other)
+      .map(([, words]) => words),
+  );
+
+export const seeMessages = (page, expected) =>
+  eventually(async () => assert.deepEqual(await shownTexts(page), expected));
+
+/** The banner of a push whose title matches. */
+export const banner = (page, title) => page.getByRole('alert').getByRole('button', { name: title });
