@@ -32,7 +32,7 @@ test('Acceptance check 3: once approved, a member reads and writes in the rally 
 
   await owner.ok.patch(`/memberships/${ben.membershipId}`, { status: 'approved' });
   await openTab(bens, 'Chat, 1 new');
-  await row(bens, /^Rally chat, 1 unread, Olga: We meet/).click();
+  await row(bens, /^Rally chat Olga: We meet.* 1 unread$/).click();
   await write(bens, 'I will be there');
   for (const page of [olgas, bens]) {
     await seeMessages(page, ['We meet at <b>nine</b>', 'I will be there']);
@@ -40,7 +40,7 @@ test('Acceptance check 3: once approved, a member reads and writes in the rally 
   await assertAccessible(bens);
 
   await press(bens, 'Back');
-  await button(bens, 'Rally chat, You: I will be there').waitFor();
+  await row(bens, /^Rally chat You: I will be there [\d:]+$/).waitFor();
 });
 
 test('Acceptance check 8: in a group of three, @ lists those three and the one tagged gets a push', async (t) => {
@@ -88,9 +88,9 @@ test('Acceptance check 10: an admin announces, all get a push, and it is pinned 
   await field(bens, 'Text').fill('We take the tunnel.\nMeet at the fuel station at 09:30.');
   await screenshot(bens, 'chat-new-announcement');
   await press(bens, 'Post announcement');
-  const pushed = (page) => banner(page, 'The pass is closed: We take the tunnel.');
+  const pushed = (page) => banner(page, 'The pass is closed We take the tunnel.');
   await Promise.all([olgas, bens, cleos].map((page) => pushed(page).waitFor()));
-  await button(cleos, 'Latest announcement: The pass is closed').waitFor();
+  await row(cleos, /^Pinned .* The pass is closed/i).waitFor();
   await assertAccessible(cleos);
 
   // Dan's app was closed.
@@ -113,7 +113,7 @@ test('a push that is switched off in Settings does not come', async (t) => {
   await say(await owner.connect(), rally.id, '@Ben dinner!', { mentions: [ben.id] });
   await banner(bens, 'Olga mentioned you').waitFor();
   await press(bens, 'Dismiss');
-  assert.equal(await banner(bens, 'Dinner: At eight').count(), 0);
+  assert.equal(await banner(bens, 'At eight').count(), 0);
 });
 
 test('starting a private message again opens the same conversation, with what was typed', async (t) => {

@@ -141,6 +141,11 @@ test('a long conversation starts at the newest, pages back, and stays put when m
   await seeOnScreen(page, 'Message 1');
   await press(page, 'Newest');
   await seeOnScreen(page, 'Message 132');
+
+  await page.mouse.wheel(0, -2000);
+  await button(page, 'Newest').waitFor();
+  await write(page, 'Sorry, I was reading');
+  await seeOnScreen(page, 'Sorry, I was reading');
 });
 
 async function attach(page, name, buffer) {

@@ -1,9 +1,10 @@
 import { Refusal } from '@rally-roadbook/domain/refusal.js';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AnnouncementsScreen } from '../src/screens/AnnouncementsScreen.js';
 import { ChatScreen } from '../src/screens/ChatScreen.js';
 import { NewConversationScreen } from '../src/screens/NewConversationScreen.js';
 import { offerAnnouncement } from '../src/stores/announcementsStore.js';
+import { queueMessage } from '../src/stores/outboxStore.js';
 import { aConversation, aMessage, anAnnouncement, MEMBERS } from './support/chat.js';
 import { server } from './support/fakeServer.js';
 import { aRally, deliver, renderScreen } from './support/render.js';
@@ -25,18 +26,31 @@ test('Chat pins the latest announcement and follows last messages and unread cou
     aConversation(),
   ]);
   const { actions } = await renderScreen(ChatScreen, { rally: aRally() });
-  await findButton('Latest announcement: Welcome');
-  await findButton('Rally chat, No messages yet');
+  await findButton('Welcome');
+  await findButton('Rally chat');
 
   await deliver({ type: 'announcement', ...anAnnouncement(2, 'The pass is closed') });
   await deliver({ type: 'message', ...aMessage(1) });
-  await findButton('Latest announcement: The pass is closed');
-  await findButton('Breakfast club, 1 unread, Ben Ortiz: Message 1');
+  await findButton('The pass is closed');
+  expect(screen.queryByText('Welcome')).toBeNull();
+  expect(screen.getByLabelText('1 unread')).toBeOnTheScreen();
 
   const group = { rallyId: 'rally1', conversationId: 'group1' };
   await deliver({ type: 'read', ...group, readSeq: 1, unreadCount: 0 });
-  await press('Breakfast club, Ben Ortiz: Message 1');
+  expect(screen.queryByLabelText('1 unread')).toBeNull();
+  await press('Ben Ortiz: Message 1');
   expect(actions.at(-1).payload).toMatchObject({ name: 'Conversation', params: group });
+});
+
+test('a message refused for a group that is gone keeps its text in Chat', async () => {
+  server.on(`GET ${CONVERSATIONS}`, [aConversation({ id: 'rally1', kind: 'rally' })]);
+  await renderScreen(ChatScreen, { rally: aRally() });
+  await act(async () => queueMessage('rally1', { conversationId: 'group1', text: 'Wait for me' }));
+  const { status, message } = new Refusal('not_found');
+  await deliver({ type: 'error', status, message, clientId: server.socket.sent.at(-1).clientId });
+  expect(screen.getByText('Wait for me')).toBeOnTheScreen();
+  await press('Discard');
+  expect(screen.queryByText('Wait for me')).toBeNull();
 });
 
 test('with nothing kept and no connection, Chat says so', async () => {

@@ -55,7 +55,7 @@ test('a push is logged without its text, notified once, and its banner opens its
     [{ content: { title: MENTION.title, body: MENTION.body, data: SUBJECT } }],
   ]);
 
-  await press('Ben mentioned you: The key is here');
+  await press(/Ben mentioned you/);
   expect(actions.at(-1).payload).toMatchObject(OPENS_GROUP);
   expect(screen.queryByText(MENTION.title)).toBeNull();
 });
@@ -66,7 +66,7 @@ test('pushes that waited show one after the other', async () => {
   await deliver({ ...MENTION, id: 'push2', conversationId: null, title: 'Pass closed' });
   expect(screen.getByText('Dismiss this and 1 more')).toBeOnTheScreen();
   await press('Dismiss');
-  await press(/^Pass closed/);
+  await press(/Pass closed/);
   expect(actions.at(-1).payload.name).toBe('Announcements');
 });
 
@@ -89,16 +89,17 @@ test('a toggle is saved on the server, and springs back if it could not be', asy
   server.on('GET /me/notifications', { announcements: true, mentions: true });
   server.on('PATCH /me/notifications', { announcements: true, mentions: false });
   await renderScreen(NotificationSettings);
+  const isOn = (label) => screen.UNSAFE_getByProps({ label }).props.value;
   const switchOff = (label) =>
     act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', false));
   await switchOff('Mentions');
   expect(server.bodiesOf('PATCH /me/notifications')).toEqual([{ mentions: false }]);
-  expect(screen.getByLabelText('Mentions')).not.toBeChecked();
+  expect(isOn('Mentions')).toBe(false);
 
   server.off('PATCH /me/notifications');
   await switchOff('Announcements');
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Announcements')).toBeChecked();
+  expect(isOn('Announcements')).toBe(true);
 });
 
 test('Settings says when the phone blocks notifications', async () => {

@@ -1,5 +1,6 @@
 import { ConversationRow } from '../components/chat/ConversationRow.js';
 import { PinnedAnnouncement } from '../components/chat/PinnedAnnouncement.js';
+import { StrandedMessages } from '../components/chat/StrandedMessages.js';
 import { Page } from '../components/layout/Page.js';
 import { ResourceView } from '../components/layout/ResourceView.js';
 import { Section } from '../components/layout/Section.js';
@@ -72,6 +73,7 @@ export function ChatScreen({ rally, navigation }) {
       <ResourceView resource={resource}>
         {(list) => (
           <>
+            <StrandedMessages {...{ rallyId, unsent }} conversations={list} />
             <RowGroup>
               {!latest && (
                 <ListRow

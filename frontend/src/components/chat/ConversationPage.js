@@ -16,8 +16,8 @@ import { MessageList } from './MessageList.js';
 import { messageRows } from './messageRows.js';
 
 const FIRST_WORDS = {
-  rally: 'Everyone in the rally can read this chat. Type @ to call on someone.',
-  group: 'Only the members of this group can read it. Type @ to call on one of them.',
+  rally: 'Everyone in the rally can read this chat. Type @ to mention someone.',
+  group: 'Only the members of this group can read it. Type @ to mention one of them.',
   direct: 'Only the two of you can read this conversation.',
 };
 

@@ -31,12 +31,11 @@ function lastWords({ kind, lastMessage }, unsent, userId) {
 export function ConversationRow({ conversation, unsent, onPress }) {
   const styles = useStyles();
   const { lastMessage, unreadCount } = conversation;
-  const title = conversationName(conversation);
-  const subtitle = lastWords(conversation, unsent, useUser().id);
   return (
     <ListRow
-      {...{ title, subtitle, onPress }}
-      label={[title, unreadCount && `${unreadCount} unread`, subtitle].filter(Boolean).join(', ')}
+      title={conversationName(conversation)}
+      subtitle={lastWords(conversation, unsent, useUser().id)}
+      onPress={onPress}
       leading={<Face conversation={conversation} />}
       lines={1}
       trailing={
@@ -45,7 +44,11 @@ export function ConversationRow({ conversation, unsent, onPress }) {
             <Text variant={unreadCount ? 'smallStrong' : 'small'} color="textSoft">
               {briefly(lastMessage.sentAt)}
             </Text>
-            <Badge count={unreadCount} />
+            {unreadCount > 0 && (
+              <View role="img" aria-label={`${unreadCount} unread`}>
+                <Badge count={unreadCount} />
+              </View>
+            )}
           </View>
         )
       }

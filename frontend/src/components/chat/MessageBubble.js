@@ -42,7 +42,14 @@ export function MessageBubble({ message, own, named, senderName, membersById, on
   const solid = own && !!message.seq;
   const photo = { url: message.photoUrl, label: `Photo from ${senderName}` };
   return (
-    <View style={[styles.bubble, own ? styles.own : styles.other, solid && styles.solid]}>
+    <View
+      style={[
+        styles.bubble,
+        own ? styles.own : styles.other,
+        solid && styles.solid,
+        !!photo.url && styles.withPhoto,
+      ]}
+    >
       {named && (
         <Text variant="smallStrong" color="label">
           {senderName}
@@ -81,8 +88,9 @@ const useStyles = makeStyles(({ colors, radius, space, tones }) => ({
   other: { backgroundColor: colors.card, borderTopLeftRadius: space.xs },
   own: { backgroundColor: tones.info.fill, borderTopRightRadius: space.xs },
   solid: { backgroundColor: colors.tab, borderColor: colors.tab },
-  frame: { width: 260, maxWidth: '100%', marginVertical: space.xs },
-  photo: { height: 195, borderRadius: radius.sm, backgroundColor: colors.well },
+  withPhoto: { width: 300 },
+  frame: { marginVertical: space.xs },
+  photo: { height: 200, borderRadius: radius.sm, backgroundColor: colors.well },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
   words: { maxWidth: '100%' },
   status: { marginLeft: 'auto', fontSize: 12 },

@@ -47,7 +47,7 @@ export function MessageList({ ref, rows, thread, ...rowProps }) {
   }
 
   return (
-    <View role="log" aria-label="Messages" style={styles.fill}>
+    <View role="region" aria-label="Messages" style={styles.fill}>
       <FlashList
         ref={list}
         testID="messages"

@@ -62,7 +62,14 @@ export function NewGroupPage({ rally, others, onStarted }) {
       <MemberChooser
         members={others}
         renderMember={renderMember}
-        header={<FormField control={form.control} name="title" label="Group name" />}
+        header={
+          <FormField
+            control={form.control}
+            name="title"
+            label="Group name"
+            hint="Choose everybody now: nobody can be added later."
+          />
+        }
       />
     </Page>
   );

@@ -14,8 +14,8 @@ import { Toggle } from '../ui/Toggle.js';
 const PATH = '/me/notifications';
 
 const TOPICS = {
-  announcements: { label: 'Announcements', hint: 'When an organizer or admin posts one' },
-  mentions: { label: 'Mentions', hint: 'When someone writes @ and your name' },
+  announcements: { label: 'Announcements', hint: 'From organizers and admins' },
+  mentions: { label: 'Mentions', hint: 'When a message has your @name' },
 };
 
 /** Looks again on each return to the app, which may be from the system's settings. */

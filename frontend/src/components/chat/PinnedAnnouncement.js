@@ -1,6 +1,6 @@
 import { excerpt } from '@rally-roadbook/domain/chat/wording.js';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { makeStyles } from '../../theme/index.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { IconDisc } from '../ui/IconDisc.js';
@@ -10,12 +10,11 @@ import { briefly } from './chatTimes.js';
 /** The latest announcement. `onPress` leads to all of them. */
 export function PinnedAnnouncement({ announcement: { title, body, createdAt }, onPress }) {
   const styles = useStyles();
-  const { tones } = useTheme();
   return (
-    <Card label={`Latest announcement: ${title}`} onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <IconDisc icon="bullhorn" tone="accent" size={48} />
       <View style={styles.words}>
-        <Text variant="label" style={{ color: tones.warning.text }}>
+        <Text variant="label" color="label">
           Pinned · {briefly(createdAt)}
         </Text>
         <Text variant="strong" numberOfLines={2}>
@@ -30,12 +29,12 @@ export function PinnedAnnouncement({ announcement: { title, body, createdAt }, o
   );
 }
 
-const useStyles = makeStyles(({ colors, tones }) => ({
+const useStyles = makeStyles(({ colors, dark, tones }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     borderColor: colors.accent,
-    backgroundColor: tones.warning.fill,
+    backgroundColor: dark ? colors.card : tones.warning.fill,
   },
   words: { flex: 1, gap: 2 },
 }));

@@ -35,7 +35,6 @@ export function PushBanner({ onOpen }) {
       <View key={subject.id} role="alert" style={styles.banner}>
         <Row style={styles.row}>
           <ListRow
-            label={`${title}: ${body}`}
             leading={<IconDisc icon={subject.conversationId ? 'at' : 'bullhorn'} tone="accent" />}
             title={title}
             subtitle={body}

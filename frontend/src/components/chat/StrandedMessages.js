@@ -1,0 +1,20 @@
+import { removeUnsent } from '../../stores/outboxStore.js';
+import { Notice } from '../ui/Notice.js';
+import { Text } from '../ui/Text.js';
+
+/** Refused messages whose conversation is no longer there to show them. */
+export function StrandedMessages({ rallyId, unsent, conversations }) {
+  const isListed = (conversationId) => conversations.some(({ id }) => id === conversationId);
+  return unsent
+    .filter(({ refused, conversationId }) => refused && !isListed(conversationId))
+    .map(({ clientId, text }) => (
+      <Notice
+        key={clientId}
+        tone="warning"
+        title="Not sent, as you are no longer in that conversation"
+        action={{ label: 'Discard', onPress: () => removeUnsent(rallyId, clientId) }}
+      >
+        <Text selectable>{text || 'Photo'}</Text>
+      </Notice>
+    ));
+}
