@@ -8,6 +8,7 @@ import { useUser } from '../../stores/sessionStore.js';
 import { makeStyles, useTheme } from '../../theme/index.js';
 import { PhotoViewer } from '../chat/PhotoViewer.js';
 import { Column } from '../layout/Column.js';
+import { ListCell } from '../layout/ListCell.js';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { PostCard, photoLabel } from './PostCard.js';
@@ -45,6 +46,7 @@ export function PostList({ feed, rally, action }) {
         ref={list}
         tabIndex={0}
         data={feed.data}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         getItemType={({ photoUrl }) => (photoUrl ? 'photo' : 'text')}
         onEndReached={feed.loadOlder}
