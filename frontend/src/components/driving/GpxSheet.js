@@ -80,12 +80,12 @@ export function GpxSheet({ rallyName, program, day, stage, onClose }) {
       }
     >
       {scopes.length > 1 && (
-        <Section title="What">
+        <Section title="What to export">
           <Segmented label="What to export" options={scopes} value={scope} onChange={setScope} />
         </Section>
       )}
-      <Section title="As">
-        <Segmented label="Kind of GPX" options={FORMATS} value={format} onChange={setFormat} />
+      <Section title="Kind of file">
+        <Segmented label="Kind of file" options={FORMATS} value={format} onChange={setFormat} />
         <Text color="textSoft">{FORMATS.find(({ value }) => value === format).about}</Text>
       </Section>
       {stale && (

@@ -43,7 +43,7 @@ export function StopCard({ day, stop, onOpenStage, onClose }) {
     <Frame
       disc={<StopDisc type={stop.type} />}
       title={stop.name}
-      subtitle={`${label} · Day ${day.index + 1}, ${stop.order + 1} of ${day.stops.length}`}
+      subtitle={`${label} · Day ${day.index + 1} · stop ${stop.order + 1} of ${day.stops.length}`}
       onClose={onClose}
     >
       {!!stop.plannedTime && (

@@ -31,6 +31,8 @@ export function Credit({ inset, ownStyle }) {
         style={{
           ...print,
           position: 'absolute',
+          // Above every marker.
+          zIndex: 10,
           right: space.md,
           bottom,
           padding: `0 ${space.sm}px`,
