@@ -5,13 +5,15 @@ import { Button } from '../ui/Button.js';
 
 const GpxSheet = lazyComponent(() => import('./GpxSheet.js'), 'GpxSheet');
 
+const ExportButton = (props) => <Button icon="file-export" label="Export GPX" {...props} />;
+
 /** Opens the GPX export of `program`, or of a `day` or `stage` in it. `as` draws the opener. */
-export function ExportGpx({ program, day, stage, as: Opener = Button, ...opener }) {
+export function ExportGpx({ program, day, stage, as: Opener = ExportButton, ...opener }) {
   const rally = useRally(program.rallyId);
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Opener icon="file-export" label="Export GPX" onPress={() => setOpen(true)} {...opener} />
+      <Opener onPress={() => setOpen(true)} {...opener} />
       {open && (
         <Suspense>
           <GpxSheet
