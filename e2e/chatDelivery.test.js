@@ -126,6 +126,7 @@ test('a long conversation starts at the newest, pages back, and stays put when m
   await Promise.all(numbered(130).map((words) => say(bens, rally.id, words)));
   const page = await app.open(t, owner, chatPath(rally, rally));
   await seeOnScreen(page, 'Message 130');
+  await Promise.all(Array.from({ length: 15 }, () => say(bens, rally.id, 'Tall '.repeat(60))));
   await say(bens, rally.id, 'Message 131');
   await seeOnScreen(page, 'Message 131');
 

@@ -9,7 +9,13 @@ const CATCH_UP_PAGE = 200;
 
 /** The messages of one open conversation, `{rallyId, id}`: in order, and with none left out. */
 export function createThread(conversation) {
-  const store = createStore(() => ({ data: undefined, error: null, earlierError: null }));
+  // `edition` rises when the messages are replaced, not added to, so that a list starts afresh.
+  const store = createStore(() => ({
+    data: undefined,
+    edition: 0,
+    error: null,
+    earlierError: null,
+  }));
   // Also those that came ahead of a missing one, which wait until it is fetched.
   let held = [];
   let fromServer = false;
@@ -37,6 +43,7 @@ export function createThread(conversation) {
     held = held.filter(({ seq }) => seq > lastSeq(newest));
     fromServer = true;
     take(newest);
+    store.setState(({ edition }) => ({ edition: edition + 1 }));
   }
 
   function catchUp() {

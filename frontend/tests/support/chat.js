@@ -1,4 +1,4 @@
-export const aMember = (userId, displayName) => ({
+const aMember = (userId, displayName) => ({
   id: `membership-${userId}`,
   userId,
   displayName,

@@ -91,6 +91,7 @@ export function ConversationPage({ rally, conversation, onLeft }) {
         {() =>
           rows.length > 0 ? (
             <MessageList
+              key={thread.edition}
               {...{ rows, thread, membersById }}
               ref={list}
               showsSenders={kind !== 'direct'}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useBottomClearance } from '../../hooks/useBottomClearance.js';
 import { makeStyles } from '../../theme/index.js';
 import { Column } from '../layout/Column.js';
+import { ListCell } from '../layout/ListCell.js';
 import { GroupedRow } from '../people/GroupedRow.js';
 import { PeopleSearch } from '../people/PeopleSearch.js';
 import { Text } from '../ui/Text.js';
@@ -16,6 +17,7 @@ export function MemberChooser({ members, renderMember, header }) {
   return (
     <FlashList
       data={found}
+      CellRendererComponent={ListCell}
       keyExtractor={({ userId }) => userId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

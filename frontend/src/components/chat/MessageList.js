@@ -1,17 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/index.js';
+import { ListCell } from '../layout/ListCell.js';
 import { Button } from '../ui/Button.js';
 import { Spinner } from '../ui/Spinner.js';
 import { MessageRow } from './MessageRow.js';
 import { PhotoViewer } from './PhotoViewer.js';
+import { useFollowNewest } from './useFollowNewest.js';
 
-const FROM_THE_NEWEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.25,
-  animateAutoScrollToBottom: false,
-};
+const FROM_THE_NEWEST = { startRenderingFromBottom: true };
 
 function Earlier({ thread: { data, earlierError, loadEarlier } }) {
   const styles = useStyles();
@@ -36,20 +34,15 @@ function Earlier({ thread: { data, earlierError, loadEarlier } }) {
 /** Starts at the newest of `rows` and pages back. Other props go to each MessageRow. */
 export function MessageList({ ref, rows, thread, ...rowProps }) {
   const styles = useStyles();
-  const list = useRef(null);
   const [photo, setPhoto] = useState(null);
-  const [farUp, setFarUp] = useState(false);
-  const showNewest = () => void list.current.scrollToEnd({ animated: false });
+  const { farUp, follow, showNewest, listProps } = useFollowNewest();
   useImperativeHandle(ref, () => ({ showNewest }));
 
-  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    setFarUp(contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height);
-  }
-
   return (
-    <View role="region" aria-label="Messages" style={styles.fill}>
+    <View role="region" aria-label="Messages" onLayout={follow} style={styles.fill}>
       <FlashList
-        ref={list}
+        {...listProps}
+        CellRendererComponent={ListCell}
         testID="messages"
         tabIndex={0}
         data={rows}
@@ -59,7 +52,6 @@ export function MessageList({ ref, rows, thread, ...rowProps }) {
         maintainVisibleContentPosition={FROM_THE_NEWEST}
         onStartReached={thread.loadEarlier}
         onStartReachedThreshold={1}
-        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<Earlier thread={thread} />}
         ListFooterComponent={<View style={styles.foot} />}
