@@ -7,6 +7,7 @@ export async function sendSecurityHeaders(app) {
     .map((url) => new URL(url).origin);
 
   await app.register(helmet, {
+    global: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -27,5 +28,11 @@ export async function sendSecurityHeaders(app) {
     // Browsers complain of these two on the plain HTTP of a local network.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
+  });
+
+  // Helmet builds its headers anew for each request, and the API's answers are never pages.
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.url.startsWith('/api/')) reply.header('x-content-type-options', 'nosniff');
+    else await reply.helmet();
   });
 }

@@ -1,14 +1,18 @@
 import { can } from '#domain/permissions.js';
 import { Refusal } from '#domain/refusal.js';
+import { preparedLookup } from '../db/prepared.js';
 
-/** The caller's membership, if it holds `right`. Outsiders do not learn that the rally exists. */
-export async function requireRight(db, userId, rallyId, right) {
-  const membership = await db
+const findMembership = preparedLookup((db, rallyId, userId) =>
+  db
     .selectFrom('memberships')
     .select(['id', 'rallyId', 'userId', 'role', 'status'])
     .where('rallyId', '=', rallyId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+    .where('userId', '=', userId),
+);
+
+/** The caller's membership, if it holds `right`. Outsiders do not learn that the rally exists. */
+export async function requireRight(db, userId, rallyId, right) {
+  const membership = await findMembership(db, rallyId, userId);
   if (can(membership, right)) return membership;
   const knowsOfRally = ['approved', 'pending'].includes(membership?.status);
   throw new Refusal(knowsOfRally ? 'not_allowed' : 'not_found');

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { digest } from '../../core/digest.js';
+import { preparedLookup } from '../../db/prepared.js';
 import { endShares } from '../positions/sharing.js';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -20,14 +21,14 @@ export async function openSession(trx, userId, now) {
   return token;
 }
 
+const sessionByKey = preparedLookup((db, tokenHash) =>
+  db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash),
+);
+
 /** A session lasts 90 days from its last use, which is written down once a day. */
 export async function findSession({ db, log, now: clock }, token) {
   const now = clock();
-  const session = await db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('tokenHash', '=', digest(token))
-    .executeTakeFirst();
+  const session = await sessionByKey(db, digest(token));
   const remainingMs = session ? Date.parse(session.expiresAt) - now : 0;
   if (remainingMs <= 0) return undefined;
 
