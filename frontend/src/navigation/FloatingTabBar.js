@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../components/ui/Badge.js';
 import { Icon } from '../components/ui/Icon.js';
 import { Text } from '../components/ui/Text.js';
@@ -8,11 +8,16 @@ import { Touchable } from '../components/ui/Touchable.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 import { TABS } from './areas/index.js';
 
+// Below this width, at the usual text size, five words do not fit side by side.
+const ROOM_FOR_WORDS = 300;
+
 const useNoBadge = () => 0;
 
 function Tab({ tab: { name, icon, useBadge = useNoBadge }, rally, selected, onPress }) {
   const styles = useStyles();
   const count = useBadge(rally);
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < ROOM_FOR_WORDS;
   return (
     <Touchable
       role="tab"
@@ -22,14 +27,16 @@ function Tab({ tab: { name, icon, useBadge = useNoBadge }, rally, selected, onPr
       style={[styles.tab, selected && styles.selected]}
     >
       <Icon name={icon} size={19} color={selected ? 'accent' : 'textSoft'} />
-      <Text
-        variant="caption"
-        color={selected ? 'onHeader' : 'textSoft'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {name}
-      </Text>
+      {(selected || !cramped) && (
+        <Text
+          variant="caption"
+          color={selected ? 'onHeader' : 'textSoft'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {name}
+        </Text>
+      )}
       <Badge count={count} style={styles.badge} />
     </Touchable>
   );
@@ -82,14 +89,13 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 48,
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: 22,
   },
-  selected: { backgroundColor: colors.tab },
+  selected: { flexShrink: 0, backgroundColor: colors.tab },
   badge: { position: 'absolute', top: 0, left: '50%', marginLeft: 6 },
 }));

@@ -101,7 +101,7 @@ export function MyRalliesScreen({ navigation }) {
 const useStyles = makeStyles(({ radius, shadow, size, space }) => ({
   invitation: { width: '100%', maxWidth: size.form, alignSelf: 'center' },
   picture: { height: 220 },
-  belowButtons: { height: size.field },
+  belowButtons: { height: 2 * size.field },
   dock: {
     position: 'absolute',
     width: '100%',

@@ -28,7 +28,7 @@ export function RallyCard({ rally, onPress, style }) {
         <StandingPill rally={rally} style={styles.standing} />
       </Cover>
       {approved && (
-        <Row style={styles.facts}>
+        <Row wrap spread style={styles.facts}>
           <View style={styles.words}>
             <Row>
               <Icon name="calendar-days" size={15} color="textSoft" />
@@ -52,5 +52,5 @@ const useStyles = makeStyles(({ space }) => ({
   standing: { alignSelf: 'flex-end', margin: space.md },
   name: { marginHorizontal: space.lg, marginBottom: space.md },
   facts: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 }));

@@ -27,6 +27,6 @@ export function Faces({ people, total = people.length, size = 36 }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', paddingLeft: 7 },
-  face: { marginLeft: -7, borderWidth: 2, borderColor: colors.card },
+  row: { flexDirection: 'row', paddingLeft: 5 },
+  face: { marginLeft: -5, borderWidth: 2, borderColor: colors.card },
 }));

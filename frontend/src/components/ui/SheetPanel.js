@@ -91,6 +91,8 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   ground: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
+    borderTopWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.ground,
     ...shadow.floating,
   },
