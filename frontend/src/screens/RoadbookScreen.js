@@ -5,6 +5,7 @@ import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/layout/Column.js';
+import { ListCell } from '../components/layout/ListCell.js';
 import { OfflineStrip } from '../components/layout/OfflineStrip.js';
 import { DayEnd } from '../components/roadbook/DayEnd.js';
 import { DayOpening } from '../components/roadbook/DayOpening.js';
@@ -72,6 +73,7 @@ export function RoadbookScreen({ rally, route, navigation }) {
       <FlashList
         ref={list}
         data={rows}
+        CellRendererComponent={ListCell}
         renderItem={renderRow}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
