@@ -71,7 +71,9 @@ test('during the rally it opens on today', async () => {
   const program = aPublished(tour());
   program.days[1].date = format(new Date(), 'yyyy-MM-dd');
   await readAsParticipant(program);
-  expect(await screen.findByRole('tab', { name: /Day 2.*Today/ })).toBeSelected();
+  const today = await screen.findByRole('tab', { name: /Today/ });
+  expect(today).toBeSelected();
+  expect(today).toHaveTextContent(/Day 2/);
 });
 
 test('before the first publish a participant reads that', async () => {
